@@ -1,0 +1,30 @@
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: [
+        '<rootDir>/__tests__/{decoder,spectrum,picture,services,utils,dev}/**/*.test.ts',
+      ],
+      // Global lookups through Jest's sandbox dominate signal-processing loops.
+      sandboxInjectedGlobals: ['Math'],
+      setupFiles: ['./test/seedPropertyTests.ts'],
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: [
+        '<rootDir>/__tests__/{app,components,device}/**/*.test.{ts,tsx}',
+      ],
+      transformIgnorePatterns: [
+        'node_modules/(?!(@?react-native|@react-navigation|@shopify|@notifee|@sayem314|@op-engineering|react-error-boundary))',
+      ],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        './test/seedPropertyTests.ts',
+      ],
+      setupFilesAfterEnv: ['./jest.setup.ts'],
+    },
+  ],
+};
