@@ -41,8 +41,12 @@ export interface RenderOptions extends Corrections {
   rotationDegrees: RotationDegrees;
 }
 
+/** Only `saved` charts are in History; `deleted` marks a pending deletion. */
+export type ChartStatus = 'unsaved' | 'saved' | 'deleted';
+
 export interface FaxImage extends RenderOptions {
   id: string;
+  status: ChartStatus;
   createdAt: string;
   finishedAt: string | null;
   title: string;
