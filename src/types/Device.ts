@@ -1,0 +1,91 @@
+import type { PipelineCommand, PipelineEvent } from './Pipeline';
+
+export type Unsubscribe = () => void;
+
+export type AudioErrorReason =
+  /** A call or another app took the audio session. */
+  | 'interrupted'
+  /** The microphone could not be opened, or failed while open. */
+  | 'unavailable'
+  /** Samples arrive at a rate other than the requested one. */
+  | 'rateChanged';
+
+export interface AudioSource {
+  /** Rejects if the microphone cannot be opened. */
+  start(sampleRateHz: number): Promise<void>;
+  stop(): Promise<void>;
+  /** Each buffer is mono and newly allocated. */
+  onBuffer(listener: (samples: Float32Array) => void): Unsubscribe;
+  onError(listener: (reason: AudioErrorReason) => void): Unsubscribe;
+}
+
+/** Runs one pipeline off the JavaScript thread. Results resolve in call order. */
+export interface PipelineRunner {
+  runCommand(command: PipelineCommand): Promise<PipelineEvent[]>;
+}
+
+export interface MicrophonePermission {
+  isGranted(): Promise<boolean>;
+  /** Shows the system prompt, if the system still allows one. */
+  requestAccess(): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}
+
+export interface FileEntry {
+  name: string;
+  sizeBytes: number;
+}
+
+/** The flat directory that holds chart files. */
+export interface FileStore {
+  /** Creates the file if needed. `offset` must not exceed the file's size. */
+  writeBytes(name: string, bytes: Uint8Array, offset: number): Promise<void>;
+  /** The range must lie inside the file. */
+  readBytes(name: string, offset: number, length: number): Promise<Uint8Array>;
+  /** Resolves to 0 for a missing file. */
+  getFileSize(name: string): Promise<number>;
+  /** Resolves for a missing file too. */
+  deleteFile(name: string): Promise<void>;
+  listFiles(): Promise<FileEntry[]>;
+  getFreeBytes(): Promise<number>;
+  /** Returns a URI that `Image` can load. */
+  getUri(name: string): string;
+}
+
+export type SqlValue = string | number | null;
+
+export interface Database {
+  execute(sql: string, params?: SqlValue[]): Promise<Record<string, unknown>[]>;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+export interface ShareSheet {
+  /** Shares a `FileStore` PNG as `sharedName`. Resolves on cancel too. */
+  sharePng(fileName: string, sharedName: string): Promise<void>;
+}
+
+export interface WakeLock {
+  setEnabled(isEnabled: boolean): void;
+}
+
+export interface AppLifecycle {
+  isInForeground(): boolean;
+  onChange(listener: () => void): Unsubscribe;
+}
+
+/** Everything that the app needs from the phone; the entry point provides it. */
+export interface Device {
+  appLifecycle: AppLifecycle;
+  audioSource: AudioSource;
+  database: Database;
+  fileStore: FileStore;
+  keyValueStore: KeyValueStore;
+  microphonePermission: MicrophonePermission;
+  pipelineRunner: PipelineRunner;
+  shareSheet: ShareSheet;
+  wakeLock: WakeLock;
+}
