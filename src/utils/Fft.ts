@@ -2,50 +2,116 @@
 
 export type Fft = (real: Float32Array, imaginary: Float32Array) => void;
 
+/** Lists the index pairs that the bit-reversal permutation exchanges. */
+function listBitReversalPairs(size: number): number[] {
+  const reversedIndexes = new Uint32Array(size);
+  const pairs: number[] = [];
+  for (let index = 1; index < size; index++) {
+    reversedIndexes[index] =
+      (reversedIndexes[index >> 1] >> 1) + (index & 1) * (size / 2);
+    if (reversedIndexes[index] > index) {
+      pairs.push(index, reversedIndexes[index]);
+    }
+  }
+  return pairs;
+}
+
+function swapPairs(values: Float32Array, pairs: number[]): void {
+  const length = pairs.length;
+  for (let index = 0; index < length; index += 2) {
+    const first = pairs[index];
+    const second = pairs[index + 1];
+    const saved = values[first];
+    values[first] = values[second];
+    values[second] = saved;
+  }
+}
+
+/** Computes adjacent two-point transforms, which need no twiddle factors. */
+function applyRadix2Pass(values: Float32Array, size: number): void {
+  for (let index = 0; index < size; index += 2) {
+    const even = values[index];
+    const odd = values[index + 1];
+    values[index] = even + odd;
+    values[index + 1] = even - odd;
+  }
+}
+
+/**
+ * Merges each four adjacent transforms of `length` points into one. Radix 4
+ * halves the array accesses, which dominate the cost under Hermes.
+ */
+function applyRadix4Pass(
+  real: Float32Array,
+  imaginary: Float32Array,
+  length: number,
+  cosines: number[],
+  sines: number[],
+): void {
+  const size = cosines.length;
+  const span = 4 * length;
+  for (let offset = 0; offset < length; offset++) {
+    const twiddleIndex = (offset * size) / span;
+    const cosineB = cosines[2 * twiddleIndex];
+    const sineB = sines[2 * twiddleIndex];
+    const cosineC = cosines[twiddleIndex];
+    const sineC = sines[twiddleIndex];
+    const cosineD = cosines[3 * twiddleIndex];
+    const sineD = sines[3 * twiddleIndex];
+    for (let indexA = offset; indexA < size; indexA += span) {
+      const indexB = indexA + length;
+      const indexC = indexB + length;
+      const indexD = indexC + length;
+      const realA = real[indexA];
+      const imaginaryA = imaginary[indexA];
+      let inputReal = real[indexB];
+      let inputImaginary = imaginary[indexB];
+      const realB = inputReal * cosineB - inputImaginary * sineB;
+      const imaginaryB = inputReal * sineB + inputImaginary * cosineB;
+      inputReal = real[indexC];
+      inputImaginary = imaginary[indexC];
+      const realC = inputReal * cosineC - inputImaginary * sineC;
+      const imaginaryC = inputReal * sineC + inputImaginary * cosineC;
+      inputReal = real[indexD];
+      inputImaginary = imaginary[indexD];
+      const realD = inputReal * cosineD - inputImaginary * sineD;
+      const imaginaryD = inputReal * sineD + inputImaginary * cosineD;
+
+      real[indexA] = realA + realB + (realC + realD);
+      real[indexC] = realA + realB - (realC + realD);
+      real[indexB] = realA - realB + (imaginaryC - imaginaryD);
+      real[indexD] = realA - realB - (imaginaryC - imaginaryD);
+      imaginary[indexA] = imaginaryA + imaginaryB + (imaginaryC + imaginaryD);
+      imaginary[indexC] = imaginaryA + imaginaryB - (imaginaryC + imaginaryD);
+      imaginary[indexB] = imaginaryA - imaginaryB - (realC - realD);
+      imaginary[indexD] = imaginaryA - imaginaryB + (realC - realD);
+    }
+  }
+}
+
 /**
  * Creates an in-place, unscaled forward FFT; `size` must be a power of two.
  * Swapping the two arguments gives the unscaled inverse.
  */
 export function createFft(size: number): Fft {
-  const cosines = new Float64Array(size / 2);
-  const sines = new Float64Array(size / 2);
-  for (let index = 0; index < size / 2; index++) {
-    cosines[index] = Math.cos((2 * Math.PI * index) / size);
-    sines[index] = -Math.sin((2 * Math.PI * index) / size);
-  }
-  const reversedIndexes = new Uint32Array(size);
-  for (let index = 1; index < size; index++) {
-    reversedIndexes[index] =
-      (reversedIndexes[index >> 1] >> 1) + (index & 1) * (size / 2);
-  }
+  const angles = Array.from(
+    { length: size },
+    (_angle, index) => (-2 * Math.PI * index) / size,
+  );
+  const cosines = angles.map(Math.cos);
+  const sines = angles.map(Math.sin);
+  const pairs = listBitReversalPairs(size);
+  const isPowerOfFour = Math.round(Math.log2(size)) % 2 === 0;
 
   return (real, imaginary) => {
-    for (let index = 0; index < size; index++) {
-      const reversed = reversedIndexes[index];
-      if (reversed > index) {
-        const savedReal = real[index];
-        const savedImaginary = imaginary[index];
-        real[index] = real[reversed];
-        imaginary[index] = imaginary[reversed];
-        real[reversed] = savedReal;
-        imaginary[reversed] = savedImaginary;
-      }
+    swapPairs(real, pairs);
+    swapPairs(imaginary, pairs);
+    if (!isPowerOfFour) {
+      applyRadix2Pass(real, size);
+      applyRadix2Pass(imaginary, size);
     }
-    for (let half = 1; half < size; half *= 2) {
-      const span = 2 * half;
-      for (let offset = 0; offset < half; offset++) {
-        const cosine = cosines[(offset * size) / span];
-        const sine = sines[(offset * size) / span];
-        for (let even = offset; even < size; even += span) {
-          const odd = even + half;
-          const rotatedReal = real[odd] * cosine - imaginary[odd] * sine;
-          const rotatedImaginary = real[odd] * sine + imaginary[odd] * cosine;
-          real[odd] = real[even] - rotatedReal;
-          imaginary[odd] = imaginary[even] - rotatedImaginary;
-          real[even] += rotatedReal;
-          imaginary[even] += rotatedImaginary;
-        }
-      }
+    for (let length = isPowerOfFour ? 1 : 2; length < size; length *= 4) {
+      applyRadix4Pass(real, imaginary, length, cosines, sines);
     }
   };
 }
