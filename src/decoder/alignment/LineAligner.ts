@@ -1,0 +1,84 @@
+'worklet';
+
+import type { AlignmentSegment } from '@appTypes/FaxImage';
+import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
+
+import { createJumpDetector } from './JumpDetector';
+import type { Jump } from './JumpTest';
+import { createSlantEstimator } from './SlantEstimator';
+import { isSignificantChange } from './SlopeConsensus';
+
+/** The ±300 ppm of the clocks, plus a margin for a stale stored rate. */
+const MAX_UNMEASURED_ERROR_PPM = 400;
+/** Bounds the error of a rate measured from few or fading phasing lines. */
+const MAX_MEASURED_ERROR_PPM = 40;
+const BAND_SPACING_LINES = 8;
+const MIN_ESTIMATE_INTERVAL_LINES = 32;
+/** An estimate's cost grows with the chart, so its interval does too. */
+const ESTIMATE_INTERVAL_CHART_FRACTION = 1 / 8;
+
+export interface LineAligner {
+  /** Returns the chart's whole alignment if this line changed it. */
+  addLine(pixels: Uint8Array): AlignmentSegment[] | null;
+}
+
+function buildAlignment(slope: number, jumps: Jump[]): AlignmentSegment[] {
+  let totalShiftPixels = 0;
+  return [{ firstLine: 0, shiftPixels: 0 }, ...jumps]
+    .sort((first, second) => first.firstLine - second.firstLine)
+    .map(({ firstLine, shiftPixels }) => {
+      totalShiftPixels += shiftPixels;
+      return {
+        firstLine,
+        offsetPixels: totalShiftPixels + slope * firstLine,
+        slantPerKLines: 1000 * slope,
+      };
+    });
+}
+
+/** `isRateMeasured` is true when this chart's phasing gave the line rate. */
+export function createLineAligner(isRateMeasured: boolean): LineAligner {
+  const maxErrorPpm = isRateMeasured
+    ? MAX_MEASURED_ERROR_PPM
+    : MAX_UNMEASURED_ERROR_PPM;
+  const slantEstimator = createSlantEstimator(
+    (maxErrorPpm * LINE_WIDTH_PIXELS) / 1e6,
+    BAND_SPACING_LINES,
+  );
+  const jumpDetector = createJumpDetector();
+  const jumps: Jump[] = [];
+  let slope = 0;
+  let lineCount = 0;
+  let nextEstimateLineCount = MIN_ESTIMATE_INTERVAL_LINES;
+
+  /** Returns whether `slope` changed. */
+  function updateSlope(): boolean {
+    if (lineCount < nextEstimateLineCount) {
+      return false;
+    }
+    nextEstimateLineCount += Math.max(
+      MIN_ESTIMATE_INTERVAL_LINES,
+      ESTIMATE_INTERVAL_CHART_FRACTION * lineCount,
+    );
+    const estimate = slantEstimator.estimateSlope();
+    if (estimate === null || !isSignificantChange(slope, estimate)) {
+      return false;
+    }
+    slope = estimate.slope;
+    return true;
+  }
+
+  return {
+    addLine(pixels) {
+      lineCount++;
+      slantEstimator.addLine(pixels);
+      const jump = jumpDetector.addLine(pixels, slope);
+      if (jump) {
+        slantEstimator.addJump(jump.firstLine, jump.shiftPixels);
+        jumps.push(jump);
+      }
+      const hasSlopeChanged = updateSlope();
+      return hasSlopeChanged || jump ? buildAlignment(slope, jumps) : null;
+    },
+  };
+}

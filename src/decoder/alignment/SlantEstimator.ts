@@ -1,0 +1,97 @@
+'worklet';
+
+import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
+
+import { shiftEdges } from './EdgeMatching';
+import { findEdges, type EdgeRow } from './Edges';
+import { findSlopeConsensus, type SlopeEstimate } from './SlopeConsensus';
+import { createSlopeVotes, SLOPE_BIN_WIDTH } from './SlopeVotes';
+import { findStraightEdges } from './StraightEdges';
+
+/** Averaging more lines would smear an edge at the largest slant. */
+export const BAND_LINE_COUNT = 4;
+/** Bounds the cost of an estimate: every other band is dropped beyond it. */
+const MAX_RETAINED_BAND_COUNT = 80;
+const CANDIDATE_SLOPE_COUNT = 3;
+
+export interface SlantEstimator {
+  addLine(pixels: Uint8Array): void;
+  /** Records that the lines from `firstLine` on are displaced by `shiftPixels`. */
+  addJump(firstLine: number, shiftPixels: number): void;
+  /** Returns null unless the lines so far show one unambiguous slope. */
+  estimateSlope(): SlopeEstimate | null;
+}
+
+/**
+ * `maxSlope` is the search range, in pixels per line. A band, the mean of
+ * `BAND_LINE_COUNT` lines, is sampled every `bandSpacingLines`.
+ */
+export function createSlantEstimator(
+  maxSlope: number,
+  bandSpacingLines: number,
+): SlantEstimator {
+  const votes = createSlopeVotes(maxSlope);
+  const bandMean = new Float32Array(LINE_WIDTH_PIXELS);
+  let bands: EdgeRow[] = [];
+  let retainedSpacingLines = bandSpacingLines;
+  let lineCount = 0;
+  let totalShiftPixels = 0;
+
+  function accumulateLine(mean: Float32Array, pixels: Uint8Array) {
+    const weight = 1 / BAND_LINE_COUNT;
+    for (let column = mean.length - 1; column >= 0; column--) {
+      mean[column] += weight * pixels[column];
+    }
+  }
+
+  function finishBand(lineIndex: number) {
+    const edges = shiftEdges(findEdges(bandMean), totalShiftPixels);
+    const band = { lineIndex, edges };
+    bandMean.fill(0);
+    votes.addBand(band);
+    if (lineIndex % retainedSpacingLines === 0) {
+      bands.push(band);
+    }
+    if (bands.length > MAX_RETAINED_BAND_COUNT) {
+      bands = bands.filter((_band, index) => index % 2 === 0);
+      retainedSpacingLines *= 2;
+    }
+  }
+
+  return {
+    addLine(pixels) {
+      const indexInBand = lineCount++ % bandSpacingLines;
+      if (indexInBand < BAND_LINE_COUNT) {
+        accumulateLine(bandMean, pixels);
+      }
+      if (indexInBand === BAND_LINE_COUNT - 1) {
+        finishBand(lineCount - BAND_LINE_COUNT);
+      }
+    },
+    addJump(firstLine, shiftPixels) {
+      totalShiftPixels += shiftPixels;
+      for (const band of bands) {
+        if (band.lineIndex >= firstLine) {
+          band.edges = shiftEdges(band.edges, shiftPixels);
+        }
+      }
+    },
+    estimateSlope() {
+      if (bands.length < 2) {
+        return null;
+      }
+      const peakSlopes = votes.getPeakSlopes(CANDIDATE_SLOPE_COUNT);
+      // Vertical edges are always searched for, because they win a tie.
+      const candidates = peakSlopes.some(
+        slope => Math.abs(slope) <= SLOPE_BIN_WIDTH,
+      )
+        ? peakSlopes
+        : [0, ...peakSlopes];
+      return findSlopeConsensus(
+        candidates.flatMap(slope =>
+          findStraightEdges(bands, slope, SLOPE_BIN_WIDTH),
+        ),
+      );
+    },
+  };
+}

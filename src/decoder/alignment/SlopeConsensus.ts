@@ -1,0 +1,113 @@
+'worklet';
+
+import { areSeparateStrokes } from './EdgeMatching';
+import { getSum } from './Statistics';
+import type { StraightEdge } from './StraightEdges';
+
+export interface SlopeEstimate {
+  /** In pixels per line. */
+  slope: number;
+  standardError: number;
+  /** The number of lines over which the slope was observed. */
+  spanLines: number;
+}
+
+/** More rows than the straight part of a typical isobar covers. */
+const MIN_SUPPORT_ROW_COUNT = 12;
+/** Edges are parallel if they diverge by less than this over their span. */
+const MAX_DIVERGENCE_PIXELS = 1;
+/** A slope with this fraction of the best support makes the best ambiguous. */
+const AMBIGUOUS_SUPPORT_RATIO = 0.5;
+/** Lines move by whole pixels, so a smaller correction only adds a step. */
+const MIN_CORRECTION_PIXELS = 0.7;
+const MIN_CORRECTION_STANDARD_ERRORS = 2;
+
+/** Proportional to the inverse variance of the slope of an unbroken edge. */
+function getWeight(edge: StraightEdge): number {
+  return edge.rowCount ** 3;
+}
+
+function sumWeights(edges: StraightEdge[]): number {
+  return getSum(edges.map(getWeight));
+}
+
+function selectParallel(edges: StraightEdge[], slope: number): StraightEdge[] {
+  return edges.filter(
+    edge =>
+      Math.abs(edge.slope - slope) * edge.spanLines <= MAX_DIVERGENCE_PIXELS,
+  );
+}
+
+/**
+ * Counts the rows of the first of `parallelEdges` that other strokes confirm. A
+ * lone line scores zero, and many parallel meridians no more than one margin.
+ */
+function getSupport(parallelEdges: StraightEdge[]): number {
+  if (parallelEdges.length === 0) {
+    return 0;
+  }
+  const [strongest] = parallelEdges;
+  const otherStrokes = parallelEdges.filter(edge =>
+    areSeparateStrokes(edge.column, strongest.column),
+  );
+  return Math.min(
+    strongest.rowCount,
+    getSum(otherStrokes.map(edge => edge.rowCount)),
+  );
+}
+
+function averageSlopes(parallelEdges: StraightEdge[]): SlopeEstimate {
+  const [strongest] = parallelEdges;
+  const weightedSum = getSum(
+    parallelEdges.map(edge => getWeight(edge) * edge.slope),
+  );
+  return {
+    slope: weightedSum / sumWeights(parallelEdges),
+    // Fading moves all edges together, so averaging does not reduce the error.
+    standardError: strongest.slopeStandardError,
+    spanLines: strongest.spanLines,
+  };
+}
+
+/**
+ * Returns the slope that separate straight edges share, or null if there is
+ * none or more than one. Vertical edges win a tie: the chart is then straight.
+ */
+export function findSlopeConsensus(
+  straightEdges: StraightEdge[],
+): SlopeEstimate | null {
+  const edges = [...straightEdges].sort(
+    (first, second) => getWeight(second) - getWeight(first),
+  );
+  const groups = edges.map(edge => selectParallel(edges, edge.slope));
+  const maxSupport = Math.max(...groups.map(getSupport));
+  if (maxSupport < MIN_SUPPORT_ROW_COUNT) {
+    return null;
+  }
+  const minSupport = AMBIGUOUS_SUPPORT_RATIO * maxSupport;
+  const vertical = selectParallel(edges, 0);
+  if (getSupport(vertical) >= minSupport) {
+    return { ...averageSlopes(vertical), slope: 0 };
+  }
+  const [best, ...others] = groups
+    .filter(group => getSupport(group) >= minSupport)
+    .sort((first, second) => sumWeights(second) - sumWeights(first))
+    .map(averageSlopes);
+  const isAmbiguous = others.some(
+    other =>
+      Math.abs(other.slope - best.slope) * other.spanLines >
+      3 * MAX_DIVERGENCE_PIXELS,
+  );
+  return isAmbiguous ? null : best;
+}
+
+export function isSignificantChange(
+  slope: number,
+  estimate: SlopeEstimate,
+): boolean {
+  const change = Math.abs(estimate.slope - slope);
+  return (
+    change * estimate.spanLines > MIN_CORRECTION_PIXELS &&
+    change > MIN_CORRECTION_STANDARD_ERRORS * estimate.standardError
+  );
+}
