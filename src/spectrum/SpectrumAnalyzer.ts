@@ -1,22 +1,29 @@
 'worklet';
 
-import type { SpectrumFrame } from '@appTypes/Spectrum';
-import { type BasebandBlock, createBasebandBlock } from '@decoder/Baseband';
-import { CENTER_HZ, PIXEL_RATE_HZ } from '@utils/FaxFormat';
-import { createFft } from '@utils/Fft';
+import type { SignalKind, SpectrumFrame } from '@appTypes/Spectrum';
+import type { BasebandBlock } from '@decoder/Baseband';
+import { PIXEL_RATE_HZ } from '@utils/FaxFormat';
 
 import { convertPowerToDb } from './Decibels';
+import { createFrequencyTracker } from './FrequencyTrack';
 import { createLevelMeter } from './LevelMeter';
+import { analyzeLineStructure } from './LineStructure';
+import { createOffsetEstimator } from './OffsetEstimator';
+import { createPeakTracker } from './PeakTracker';
 import {
-  FRAME_RATE_HZ,
-  TRACE_MIN_HZ,
-  TRACE_POINT_COUNT,
-  TRACE_STEP_HZ,
-} from './TraceFormat';
+  createSpectrumAverager,
+  getBandPower,
+  SPECTRUM_SIZE,
+} from './PowerSpectrum';
+import { createShortTimeFourier } from './ShortTimeFourier';
+import { createSignalClassifier } from './SignalClassifier';
+import { createSnrEstimator } from './SnrEstimator';
+import { findSpectralPeaks } from './SpectralPeaks';
+import { findToneComb } from './ToneComb';
+import { computeTrace } from './Trace';
+import { FRAME_RATE_HZ, TRACE_MAX_HZ, TRACE_MIN_HZ } from './TraceFormat';
 
-const FFT_SIZE = 512;
-const BIN_HZ = PIXEL_RATE_HZ / FFT_SIZE;
-const MIN_PEAK_PROMINENCE_DB = 12;
+const SILENCE_DBFS = -80;
 
 export interface SpectrumAnalyzer {
   /** Measures the level and clipping of a raw microphone buffer. */
@@ -27,61 +34,51 @@ export interface SpectrumAnalyzer {
 
 export function createSpectrumAnalyzer(): SpectrumAnalyzer {
   const levelMeter = createLevelMeter();
-  const fft = createFft(FFT_SIZE);
-  const history = createBasebandBlock(FFT_SIZE);
-  const powers = new Float32Array(TRACE_POINT_COUNT);
-  let sampleCount = 0;
+  const frequencyTracker = createFrequencyTracker();
+  const averageSpectrum = createSpectrumAverager();
+  const trackPeak = createPeakTracker();
+  const classifySignal = createSignalClassifier();
+  const estimateOffset = createOffsetEstimator();
+  const estimateSnr = createSnrEstimator();
+  const frames: SpectrumFrame[] = [];
   let frameCount = 0;
+  let signal: SignalKind = 'nothing';
 
-  function applyWindow(sample: number, index: number): number {
-    return (
-      (sample * (1 - Math.cos((2 * Math.PI * index) / FFT_SIZE))) / FFT_SIZE
-    );
-  }
-
-  function createFrame(): SpectrumFrame {
-    const real = history.real.map(applyWindow);
-    const imaginary = history.imaginary.map(applyWindow);
-    fft(real, imaginary);
-    for (let index = 0; index < TRACE_POINT_COUNT; index++) {
-      const basebandHz = TRACE_MIN_HZ + index * TRACE_STEP_HZ - CENTER_HZ;
-      const bin = (Math.round(basebandHz / BIN_HZ) + FFT_SIZE) % FFT_SIZE;
-      powers[index] +=
-        0.3 * (real[bin] ** 2 + imaginary[bin] ** 2 - powers[index]);
-    }
-    const traceDb = powers.map(convertPowerToDb);
-    const peakDb = Math.max(...traceDb);
-    const medianDb = traceDb.slice().sort()[TRACE_POINT_COUNT >> 1];
-    const meanDb = convertPowerToDb(
-      powers.reduce((sum, power) => sum + power) / TRACE_POINT_COUNT,
-    );
-    const hasPeak = peakDb - medianDb > MIN_PEAK_PROMINENCE_DB;
+  function createFrame(periodogram: Float32Array): SpectrumFrame {
+    const powers = averageSpectrum(periodogram);
+    const peaks = findSpectralPeaks(powers);
+    const peak = trackPeak(peaks, periodogram);
+    const comb = findToneComb(powers, peaks);
+    const track = frequencyTracker.getTrack(comb ? 1 : 7);
+    const lines = analyzeLineStructure(track, signal === 'picture');
+    const isSilent =
+      convertPowerToDb(getBandPower(powers, TRACE_MIN_HZ, TRACE_MAX_HZ + 450)) <
+      SILENCE_DBFS;
+    const snrDb = estimateSnr(powers, track);
+    signal = classifySignal({ isSilent, peak, comb, lines });
     return {
-      seconds: frameCount / FRAME_RATE_HZ,
-      traceDb,
-      peakHz: hasPeak
-        ? TRACE_MIN_HZ + traceDb.indexOf(peakDb) * TRACE_STEP_HZ
-        : null,
-      offsetHz: null,
-      snrDb: hasPeak ? meanDb - medianDb : null,
-      signal: hasPeak ? 'picture' : 'noise',
+      seconds: ++frameCount / FRAME_RATE_HZ,
+      traceDb: computeTrace(powers),
+      peakHz: peak && !isSilent ? peak.frequencyHz : null,
+      offsetHz: estimateOffset(signal, comb, lines),
+      snrDb: signal === 'nothing' || signal === 'noise' ? null : snrDb,
+      signal,
       ...levelMeter.readLevel(),
     };
   }
 
-  function processBlock(block: BasebandBlock): SpectrumFrame | null {
-    const length = block.real.length;
-    history.real.copyWithin(0, length).set(block.real, FFT_SIZE - length);
-    history.imaginary
-      .copyWithin(0, length)
-      .set(block.imaginary, FFT_SIZE - length);
-    sampleCount += length;
-    if (sampleCount * FRAME_RATE_HZ < (frameCount + 1) * PIXEL_RATE_HZ) {
-      return null;
-    }
-    frameCount++;
-    return createFrame();
-  }
+  const transformBlock = createShortTimeFourier(
+    SPECTRUM_SIZE,
+    PIXEL_RATE_HZ / FRAME_RATE_HZ,
+    ({ powers }) => frames.push(createFrame(powers)),
+  );
 
-  return { measureInput: levelMeter.addSamples, processBlock };
+  return {
+    measureInput: levelMeter.addSamples,
+    processBlock(block) {
+      frequencyTracker.processBlock(block);
+      transformBlock(block);
+      return frames.pop() ?? null;
+    },
+  };
 }

@@ -1,0 +1,83 @@
+'worklet';
+
+import { type FrequencyTrack, POINTS_PER_LINE } from './FrequencyTrack';
+import { LEVEL_TOLERANCE_HZ } from './LineProfile';
+
+const LINE_COUNT = 3;
+/** The 5% pulse spans three points, of which echo can hide the first. */
+const MIN_PULSE_POINT_COUNT = 2;
+/** Columns in which the lines disagree, through noise, static or a fade. */
+const MAX_DISAGREEMENT_COUNT = 16;
+/** Cabin echo disturbs the track for about 75 ms after an edge. */
+const SETTLING_POINT_COUNT = 10;
+const MAX_DETAIL_COLUMN_COUNT = 2;
+
+/** For each column of the last lines, counts the `values` that match. */
+function countByColumn(
+  values: number[],
+  isMatch: (value: number) => boolean,
+): number[] {
+  const counts = new Array<number>(POINTS_PER_LINE).fill(0);
+  const recent = values.slice(-LINE_COUNT * POINTS_PER_LINE);
+  for (let index = 0; index < recent.length; index++) {
+    if (isMatch(recent[index])) {
+      counts[index % POINTS_PER_LINE]++;
+    }
+  }
+  return counts;
+}
+
+function findEdgeColumns(whiteCounts: number[]): number[] {
+  const isWhite = whiteCounts.map(count => count > LINE_COUNT / 2);
+  const edgeColumns: number[] = [];
+  for (let column = 0; column < POINTS_PER_LINE; column++) {
+    if (isWhite[column] !== isWhite[(column + 1) % POINTS_PER_LINE]) {
+      edgeColumns.push(column);
+    }
+  }
+  return edgeColumns;
+}
+
+/** Counts the columns, away from the edges, that have a step in every line. */
+function countDetailColumns(stepsHz: number[], edgeColumns: number[]): number {
+  return countByColumn(
+    stepsHz,
+    stepHz => Math.abs(stepHz) > LEVEL_TOLERANCE_HZ,
+  ).filter(
+    (count, column) =>
+      count === LINE_COUNT &&
+      edgeColumns.every(
+        edge =>
+          (column - edge + POINTS_PER_LINE) % POINTS_PER_LINE >
+          SETTLING_POINT_COUNT,
+      ),
+  ).length;
+}
+
+/** Tests whether the last lines each hold one pulse across `centerHz`, and nothing else. */
+export function hasPhasingPattern(
+  track: FrequencyTrack,
+  centerHz: number,
+): boolean {
+  if (track.frequenciesHz.length < LINE_COUNT * POINTS_PER_LINE) {
+    return false;
+  }
+  const whiteCounts = countByColumn(
+    track.frequenciesHz,
+    frequencyHz => frequencyHz > centerHz,
+  );
+  const edgeColumns = findEdgeColumns(whiteCounts);
+  if (edgeColumns.length !== 2) {
+    return false;
+  }
+  const alwaysBlackCount = whiteCounts.filter(count => count === 0).length;
+  const alwaysWhiteCount = whiteCounts.filter(
+    count => count === LINE_COUNT,
+  ).length;
+  return (
+    Math.min(alwaysBlackCount, alwaysWhiteCount) >= MIN_PULSE_POINT_COUNT &&
+    POINTS_PER_LINE - alwaysBlackCount - alwaysWhiteCount <=
+      MAX_DISAGREEMENT_COUNT &&
+    countDetailColumns(track.stepsHz, edgeColumns) <= MAX_DETAIL_COLUMN_COUNT
+  );
+}
