@@ -1,0 +1,10 @@
+'worklet';
+
+import type { BasebandStage } from '../Baseband';
+import { createStaticBlanker } from './StaticBlanker';
+import { createWhistleCanceller } from './WhistleCanceller';
+
+/** The blanker is first because a crash would unlock the carrier trackers. */
+export function createInterferenceStages(): BasebandStage[] {
+  return [createStaticBlanker(), createWhistleCanceller()];
+}

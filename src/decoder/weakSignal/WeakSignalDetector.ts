@@ -1,0 +1,110 @@
+'worklet';
+
+import { appendToHistory, getMedian } from '@utils/Series';
+
+import {
+  BLOCK_SAMPLE_COUNT,
+  createBasebandBlock,
+  type BasebandBlock,
+  type CleaningStage,
+  type SignalContext,
+} from '../Baseband';
+import { measureEnvelope } from '../Envelope';
+import { appendBlock, appendValues, getBlockView } from '../SlidingWindow';
+import { createBlankConcealer } from './BlankConcealer';
+import type { SignalModel } from './InkEstimator';
+import {
+  createLineChartDecoder,
+  LOOKAHEAD_SEGMENT_COUNT,
+  MARGIN_SAMPLE_COUNT,
+  WINDOW_SAMPLE_COUNT,
+} from './LineChartDecoder';
+import { addSegments, createLineChartEvidence } from './LineChartEvidence';
+import {
+  createSegmentClassifier,
+  SEGMENT_SAMPLE_COUNT,
+} from './SegmentClassifier';
+
+export interface WeakSignalDetector extends CleaningStage {
+  /**
+   * Replaces the discriminator's `brightness` in place. `tuned` is the block
+   * before the band-pass filter.
+   */
+  processBlock(
+    tuned: BasebandBlock,
+    brightness: Float32Array,
+    context: SignalContext,
+  ): void;
+}
+
+const LOOKAHEAD_SAMPLE_COUNT = LOOKAHEAD_SEGMENT_COUNT * SEGMENT_SAMPLE_COUNT;
+
+/** Envelope dispersions in white noise at about 22 and 24 dB SNR. */
+const ENGAGE_DISPERSION = 0.015;
+const RELEASE_DISPERSION = 0.01;
+/** About -1 dB SNR; the envelope cannot resolve lower ratios. */
+const MAX_DISPERSION = 0.84;
+const DISPERSION_BLOCK_COUNT = 7;
+
+/** `filterDelaySampleCount` is the delay of `brightness` relative to `tuned`. */
+export function createWeakSignalDetector(
+  filterDelaySampleCount: number,
+): WeakSignalDetector {
+  const delaySampleCount = LOOKAHEAD_SAMPLE_COUNT - filterDelaySampleCount;
+  const samples = createBasebandBlock(
+    MARGIN_SAMPLE_COUNT + BLOCK_SAMPLE_COUNT + LOOKAHEAD_SAMPLE_COUNT,
+  );
+  const window = getBlockView(samples, 0, WINDOW_SAMPLE_COUNT);
+  const delayLine = new Float32Array(BLOCK_SAMPLE_COUNT + delaySampleCount);
+  const concealBlanks = createBlankConcealer();
+  const classifySegments = createSegmentClassifier();
+  const decoder = createLineChartDecoder();
+  const dispersions: number[] = [];
+  let evidence = createLineChartEvidence();
+
+  /** Updates the evidence. Returns null unless it shows a noisy line chart. */
+  function estimateModel(
+    tuned: BasebandBlock,
+    { state }: SignalContext,
+  ): SignalModel | null {
+    const envelope = measureEnvelope(window);
+    appendToHistory(dispersions, envelope.dispersion, DISPERSION_BLOCK_COUNT);
+    const dispersion = getMedian(dispersions);
+    const minDispersion = evidence.isLineChart
+      ? RELEASE_DISPERSION
+      : ENGAGE_DISPERSION;
+    if (dispersion < minDispersion || state === 'listening') {
+      evidence = createLineChartEvidence();
+      return null;
+    }
+    const signalFraction = Math.sqrt(1 - Math.min(dispersion, MAX_DISPERSION));
+    addSegments(evidence, classifySegments(tuned, signalFraction));
+    if (!evidence.isLineChart) {
+      return null;
+    }
+    return {
+      blackHz: getMedian(evidence.recentPeaksHz.black),
+      whiteHz: getMedian(evidence.recentPeaksHz.white),
+      signalPower: signalFraction * envelope.meanPower,
+      noisePower: (1 - signalFraction) * envelope.meanPower,
+    };
+  }
+
+  return {
+    delaySampleCount,
+    getImpairments: () => (evidence.isLineChart ? ['noise'] : []),
+    processBlock(tuned, brightness, context) {
+      appendBlock(samples, tuned);
+      appendValues(delayLine, brightness);
+      brightness.set(delayLine.subarray(0, BLOCK_SAMPLE_COUNT));
+      concealBlanks(window, brightness);
+      const wasEngaged = evidence.isLineChart;
+      const model = estimateModel(tuned, context);
+      if (model !== null) {
+        decoder.decodeBlock(window, model, evidence.recentKinds, brightness);
+      } else if (wasEngaged) {
+        decoder.reset();
+      }
+    },
+  };
+}
