@@ -1,5 +1,7 @@
 'worklet';
 
+import { computeSum } from '@utils/Statistics';
+
 export interface LowPassShape {
   /** The -6 dB frequency, in cycles per sample. */
   cutoff: number;
@@ -8,8 +10,19 @@ export interface LowPassShape {
   beta: number;
 }
 
-/** Enough terms of the power series for 1e-9 accuracy up to an argument of 8. */
-const BESSEL_TERM_COUNT = 16;
+export interface PolyphaseShape {
+  rateHz: number;
+  cutoffHz: number;
+  transitionHz: number;
+}
+
+/** Enough terms of the power series for 1e-6 accuracy up to an argument of 5. */
+const BESSEL_TERM_COUNT = 12;
+/** Kaiser's values for 54 dB of stopband attenuation. */
+const POLYPHASE_BETA = 5;
+const POLYPHASE_LENGTH_FACTOR = 3.2;
+/** Keeps the error of rounding to the nearest phase below the stopband level. */
+const PHASE_COUNT = 256;
 
 function computeBesselI0(argument: number): number {
   let term = 1;
@@ -29,30 +42,33 @@ function computeBesselI0(argument: number): number {
 export function designLowPass(
   { cutoff, tapCount, beta }: LowPassShape,
   center: number,
-): number[] {
-  const taps: number[] = [];
-  let sum = 0;
-  for (let index = 0; index < tapCount; index++) {
+): Float64Array {
+  const taps = new Float64Array(tapCount).map((_tap, index) => {
     const angle = 2 * Math.PI * cutoff * (index - center);
     const radius = (2 * (index - center)) / tapCount;
     const sinc = angle === 0 ? 1 : Math.sin(angle) / angle;
-    const tap =
-      sinc * computeBesselI0(beta * Math.sqrt(Math.max(0, 1 - radius ** 2)));
-    taps.push(tap);
-    sum += tap;
-  }
-  return taps.map(tap => tap / sum);
+    return sinc * computeBesselI0(beta * Math.sqrt(1 - radius * radius));
+  });
+  const gain = computeSum(taps);
+  return taps.map(tap => tap / gain);
 }
 
 /**
- * Returns `phaseCount + 1` filters. Filter p interpolates at `p / phaseCount`
- * of a sample after tap `tapCount / 2 - 1`; `tapCount` must be even.
+ * Returns low-pass filters of an even length n whose centers step evenly from
+ * tap n / 2 - 1 to tap n / 2. Each tap is multiplied by `getModulation` of its
+ * lag behind the center.
  */
 export function designPolyphaseBank(
-  shape: LowPassShape,
-  phaseCount: number,
-): number[][] {
-  return Array.from({ length: phaseCount + 1 }, (_taps, phase) =>
-    designLowPass(shape, shape.tapCount / 2 - 1 + phase / phaseCount),
-  );
+  { rateHz, cutoffHz, transitionHz }: PolyphaseShape,
+  getModulation: (lagSeconds: number) => number = () => 1,
+): Float64Array[] {
+  const tapCount =
+    2 * Math.ceil((POLYPHASE_LENGTH_FACTOR * rateHz) / transitionHz / 2);
+  const shape = { cutoff: cutoffHz / rateHz, tapCount, beta: POLYPHASE_BETA };
+  return Array.from({ length: PHASE_COUNT + 1 }, (_taps, phase) => {
+    const center = tapCount / 2 - 1 + phase / PHASE_COUNT;
+    return designLowPass(shape, center).map(
+      (tap, index) => tap * getModulation((center - index) / rateHz),
+    );
+  });
 }

@@ -1,11 +1,11 @@
 'worklet';
 
-import { PIXEL_RATE_HZ } from '@utils/FaxFormat';
-
 import type { BasebandStage } from './Baseband';
+import { mixDown } from './Mixer';
 
-/** Smaller offsets are removed too, but are not worth reporting: 8 gray levels. */
-const REPORTED_OFFSET_HZ = 25;
+/** Smaller offsets, under 10 gray levels, are removed without being reported. */
+const REPORT_ENTRY_HZ = 30;
+const REPORT_EXIT_HZ = 20;
 
 /** Shifts the signal down by `context.offsetHz`, with continuous phase. */
 export function createTuningMixer(): BasebandStage {
@@ -15,24 +15,10 @@ export function createTuningMixer(): BasebandStage {
   return {
     delaySampleCount: 0,
     getImpairments: () => (isMistuned ? ['mistuning'] : []),
-    processBlock({ real, imaginary }, { offsetHz }) {
-      const sampleCount = real.length;
-      const phaseStep = (-2 * Math.PI * offsetHz) / PIXEL_RATE_HZ;
-      const stepCosine = Math.cos(phaseStep);
-      const stepSine = Math.sin(phaseStep);
-      let cosine = Math.cos(phase);
-      let sine = Math.sin(phase);
-      for (let index = 0; index < sampleCount; index++) {
-        const inputReal = real[index];
-        const inputImaginary = imaginary[index];
-        real[index] = inputReal * cosine - inputImaginary * sine;
-        imaginary[index] = inputReal * sine + inputImaginary * cosine;
-        const nextCosine = cosine * stepCosine - sine * stepSine;
-        sine = cosine * stepSine + sine * stepCosine;
-        cosine = nextCosine;
-      }
-      phase = (phase + sampleCount * phaseStep) % (2 * Math.PI);
-      isMistuned = Math.abs(offsetHz) >= REPORTED_OFFSET_HZ;
+    processBlock(block, { offsetHz }) {
+      phase = mixDown(block, offsetHz, phase);
+      isMistuned =
+        Math.abs(offsetHz) >= (isMistuned ? REPORT_EXIT_HZ : REPORT_ENTRY_HZ);
     },
   };
 }

@@ -1,0 +1,123 @@
+'worklet';
+
+import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
+import { wrapSigned, wrapUnsigned } from '@utils/Numbers';
+
+import type { SignalHistories } from '../Demodulator';
+import { getLinePosition, isLineAvailable, sampleLine } from '../LineClock';
+import {
+  type ClockEstimate,
+  estimateClock,
+  type LineTiming,
+} from './ClockEstimator';
+import { measureCoherentPosition } from './CoherentTiming';
+import { createLineProfile } from './LineProfile';
+import { createPhasingLineClassifier } from './PhasingLineClassifier';
+import { getTolerancePixels, type PhasingPulse } from './PhasingPulse';
+import { MAX_DRIFT_PIXELS_PER_LINE, type PhasingLock } from './PhasingSearch';
+
+/**
+ * Phasing has ended after this many consecutive lines of one kind, or a
+ * proportional mix. The lines are then read again as picture, so none is lost.
+ */
+const END_LINE_COUNTS = { picture: 2, ambiguous: 16, noCarrier: 60 };
+/** A pulse that has moved is followed once this many lines agree on it. */
+const JUMP_LINE_COUNT = 3;
+/** The share of a pulse's position error by which the next line is moved. */
+const TRACKING_GAIN = 0.4;
+
+/**
+ * Reads the lines that have become available. Once phasing has ended, returns
+ * the clock whose line 0 is the first line of the picture.
+ */
+export type PhasingTracker = (
+  offsetHz: number,
+  lastCarrierPosition: number,
+) => ClockEstimate | null;
+
+export function createPhasingTracker(
+  { baseband, plainBrightness }: SignalHistories,
+  lock: PhasingLock,
+): PhasingTracker {
+  const classifyLine = createPhasingLineClassifier(lock.pulses);
+  const clock = { ...lock.clock };
+  const runs: LineTiming[][] = [[]];
+  let jumpedLines: { edgeColumn: number; timing: LineTiming }[] = [];
+  let lineIndex = 0;
+  let phasingLineCount = 0;
+  let endEvidence = 0;
+
+  function measureTiming(pulse: PhasingPulse, offsetHz: number): LineTiming {
+    const { pattern, widthPixels } = pulse;
+    const edgePosition = getLinePosition(clock, lineIndex) + pulse.edgeColumn;
+    const startColumn = -pattern.edgeFraction * widthPixels;
+    const start =
+      edgePosition + wrapUnsigned(startColumn, clock.samplesPerLine);
+    const end = edgePosition + startColumn + widthPixels;
+    const [rise, fall] = pattern.polarity > 0 ? [start, end] : [end, start];
+    return {
+      lineIndex,
+      position: edgePosition + clock.samplesPerLine / 2,
+      coherentPosition: measureCoherentPosition(baseband, rise, fall, offsetHz),
+    };
+  }
+
+  /** Returns false while the pulse is away from the edge and not yet confirmed. */
+  function followPulse(pulse: PhasingPulse, offsetHz: number): boolean {
+    const { edgeColumn } = pulse;
+    const timing = measureTiming(pulse, offsetHz);
+    const tolerance = getTolerancePixels(pulse);
+    const maxDrift = MAX_DRIFT_PIXELS_PER_LINE * (lineIndex - phasingLineCount);
+    if (Math.abs(edgeColumn) <= tolerance + maxDrift) {
+      runs[runs.length - 1].push(timing);
+      clock.startPosition += TRACKING_GAIN * edgeColumn;
+      return true;
+    }
+    jumpedLines = [...jumpedLines, { edgeColumn, timing }].filter(
+      other =>
+        Math.abs(
+          wrapSigned(other.edgeColumn - edgeColumn, LINE_WIDTH_PIXELS),
+        ) <= tolerance,
+    );
+    if (jumpedLines.length < JUMP_LINE_COUNT) {
+      return false;
+    }
+    runs.push(jumpedLines.map(line => line.timing));
+    clock.startPosition += edgeColumn;
+    return true;
+  }
+
+  function processLine(offsetHz: number, lastCarrierPosition: number): void {
+    const pixels = sampleLine(plainBrightness, clock, lineIndex);
+    const verdict = classifyLine(createLineProfile(pixels));
+    if (verdict.kind === 'phasing' && followPulse(verdict.pulse, offsetHz)) {
+      phasingLineCount = lineIndex + 1;
+      jumpedLines = [];
+      endEvidence = 0;
+    } else if (lastCarrierPosition < getLinePosition(clock, lineIndex + 0.5)) {
+      endEvidence += 1 / END_LINE_COUNTS.noCarrier;
+    } else if (verdict.kind === 'picture') {
+      endEvidence += 1 / END_LINE_COUNTS.picture;
+    } else {
+      endEvidence += 1 / END_LINE_COUNTS.ambiguous;
+    }
+    lineIndex++;
+  }
+
+  function estimatePictureClock(): ClockEstimate {
+    const measuredRuns = runs.filter(run => run.length > 0);
+    const estimate =
+      measuredRuns.length > 0
+        ? estimateClock(measuredRuns, clock.samplesPerLine)
+        : { clock, isTrusted: false };
+    const startPosition = getLinePosition(estimate.clock, phasingLineCount);
+    return { ...estimate, clock: { ...estimate.clock, startPosition } };
+  }
+
+  return (offsetHz, lastCarrierPosition) => {
+    while (isLineAvailable(plainBrightness, clock, lineIndex)) {
+      processLine(offsetHz, lastCarrierPosition);
+    }
+    return endEvidence >= 1 ? estimatePictureClock() : null;
+  };
+}
