@@ -41,7 +41,11 @@ export function* findStraightening(
     estimator.addLine(getShiftedLine(lineIndex, 0));
     yield;
   }
-  const estimate = estimator.estimateSlope();
+  const search = estimator.startSearch();
+  while (search.runStep()) {
+    yield;
+  }
+  const estimate = search.getEstimate();
   if (estimate === null) {
     return null;
   }

@@ -62,7 +62,7 @@ export function matchEdges(upper: Edges, lower: Edges): EdgeMatch[] {
     const list = lower[polarity];
     let index = 0;
     for (const { column, weight } of upper[polarity]) {
-      while (index < list.length && list[index].column < column - radius) {
+      while (index < list.length && list[index].column <= column - radius) {
         index++;
       }
       if (index < list.length && list[index].column < column + radius) {

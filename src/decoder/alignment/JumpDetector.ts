@@ -1,104 +1,90 @@
 'worklet';
 
-import { correlateEdges, shiftEdges } from './EdgeMatching';
-import { getProfilePair, testJump, type Jump } from './JumpTest';
-import { createLineHistory, type LineHistory } from './LineHistory';
-import { findBestShift } from './ShiftSearch';
+import type { AlignmentSegment } from '@appTypes/FaxImage';
+import { getAlignmentShift } from '@picture/LineShift';
 
-/** A break is tested once this many lines follow it. */
-const BREAK_DELAY_LINES = 8;
-/** Below this, neighboring lines are blank or noise. */
-const MIN_NEIGHBOR_CORRELATION = 0.25;
-/** A break lowers the correlation across it below this part of that beside it. */
-const MAX_BREAK_CORRELATION_RATIO = 0.5;
-const PROFILE_LINE_COUNTS = [32, 96];
-const PROFILE_STEP_COUNT = 4;
-const MAX_CHANGED_PROFILE_CORRELATION = 0.35;
-const MIN_SHIFTED_PROFILE_CORRELATION = 0.35;
+import { findProfileChange, isDiscontinuity } from './JumpCandidates';
+import {
+  MIN_RELIABLE_PROFILE_LINE_COUNT,
+  verifyJump,
+  type Jump,
+} from './JumpVerification';
+import {
+  appendLine,
+  createLineHistory,
+  HISTORY_LINE_COUNT,
+  type LineHistory,
+} from './LineHistory';
+import { shiftLine } from './ShiftLine';
+
+/** A discontinuity is verified once this many lines follow it. */
+const DISCONTINUITY_DELAY_LINES = 8;
+/** Solid verticals show in a short profile; dashed or faint ones need a long one. */
+const PROFILE_WINDOWS = [
+  { lineCount: MIN_RELIABLE_PROFILE_LINE_COUNT, intervalLines: 8 },
+  { lineCount: 96, intervalLines: 25 },
+];
+/** Bounds the cost of a call while earlier lines are scanned again. */
+const MAX_SCANNED_LINES_PER_CALL = 16;
+/** Less than the lines kept, which also serve the rewind after a jump. */
+const RESCAN_LINE_COUNT = 224;
 
 export interface JumpDetector {
-  /** `slope` is the slant known so far. The jump may be many lines old. */
-  addLine(pixels: Uint8Array, slope: number): Jump | null;
+  /** Returns a jump that `alignment` lacks; it may be many lines old. */
+  addLine(pixels: Uint8Array, alignment: AlignmentSegment[]): Jump | null;
+  /** Scans the recent lines again: an uncorrected slant can hide a jump. */
+  restartScan(): void;
 }
 
-/** Tests for a jump where the lines above and below stop resembling each other. */
-function findLineBreak(history: LineHistory, endLine: number): Jump | null {
-  const lineIndex = endLine - 1 - BREAK_DELAY_LINES;
-  if (lineIndex < 2) {
-    return null;
-  }
-  const [top, above, below, bottom] = [-2, -1, 1, 2].map(offset =>
-    history.getLineEdges(lineIndex + offset),
-  );
-  const minCorrelation = Math.max(
-    MIN_NEIGHBOR_CORRELATION,
-    correlateEdges(above, below) / MAX_BREAK_CORRELATION_RATIO,
-  );
-  const isBreak =
-    minCorrelation < 1 &&
-    correlateEdges(top, above) > minCorrelation &&
-    correlateEdges(below, bottom) > minCorrelation;
-  return isBreak ? testJump(history, lineIndex, endLine) : null;
-}
-
-/** Tests for a jump if the profile of the last `lineCount` lines has moved. */
-function findProfileShift(
-  history: LineHistory,
-  endLine: number,
-  lineCount: number,
-): Jump | null {
-  const stepLines = lineCount / PROFILE_STEP_COUNT;
-  if (endLine % stepLines !== 0 || endLine <= lineCount) {
-    return null;
-  }
-  const profiles = getProfilePair(history, endLine - lineCount, endLine);
-  if (
-    correlateEdges(profiles.upper, profiles.lower) >
-    MAX_CHANGED_PROFILE_CORRELATION
-  ) {
-    return null;
-  }
-  const peak = findBestShift([profiles]);
-  if (peak.correlation < MIN_SHIFTED_PROFILE_CORRELATION) {
-    return null;
-  }
-  const displaced = shiftEdges(profiles.upper, -peak.shiftPixels);
-  let best = { lineIndex: 0, gain: 0 };
-  let gain = 0;
-  for (
-    let lineIndex = endLine - 2;
-    lineIndex > Math.max(0, endLine - 132);
-    lineIndex--
-  ) {
-    const edges = history.getLineEdges(lineIndex);
-    gain +=
-      correlateEdges(displaced, edges) - correlateEdges(profiles.upper, edges);
-    if (gain > best.gain) {
-      best = { lineIndex, gain };
+function findJump(history: LineHistory): Jump | null {
+  const { firstLine, endLine } = history;
+  const delayedLine = endLine - 1 - DISCONTINUITY_DELAY_LINES;
+  const candidateLines = [
+    isDiscontinuity(history, delayedLine) ? delayedLine : null,
+  ];
+  for (const { lineCount, intervalLines } of PROFILE_WINDOWS) {
+    if (endLine - firstLine > lineCount && endLine % intervalLines === 0) {
+      candidateLines.push(findProfileChange(history, lineCount));
     }
   }
-  return best.gain > 0 ? testJump(history, best.lineIndex, endLine) : null;
+  for (const lineIndex of candidateLines) {
+    const jump = lineIndex !== null && verifyJump(history, lineIndex);
+    if (jump) {
+      return jump;
+    }
+  }
+  return null;
 }
 
 export function createJumpDetector(): JumpDetector {
-  const history = createLineHistory();
-  let endLine = 0;
-  let shiftPixels = 0;
+  const recentLines: Uint8Array[] = [];
+  let lineCount = 0;
+  let history = createLineHistory(0);
 
   return {
-    addLine(pixels, slope) {
-      shiftPixels += slope;
-      history.addLine(pixels, shiftPixels);
-      endLine++;
-      let jump = findLineBreak(history, endLine);
-      for (const lineCount of PROFILE_LINE_COUNTS) {
-        jump = jump ?? findProfileShift(history, endLine, lineCount);
+    addLine(pixels, alignment) {
+      recentLines[lineCount++ % HISTORY_LINE_COUNT] = pixels;
+      const endLine = Math.min(
+        lineCount,
+        history.endLine + MAX_SCANNED_LINES_PER_CALL,
+      );
+      while (history.endLine < endLine) {
+        const line = recentLines[history.endLine % HISTORY_LINE_COUNT];
+        appendLine(
+          history,
+          shiftLine(line, getAlignmentShift(alignment, history.endLine)),
+        );
+        const jump = findJump(history);
+        if (jump) {
+          // The displaced lines are scanned again with the new alignment.
+          history.endLine = jump.firstLine;
+          return jump;
+        }
       }
-      if (jump) {
-        shiftPixels += jump.shiftPixels;
-        history.shiftLines(jump.firstLine, jump.shiftPixels);
-      }
-      return jump;
+      return null;
+    },
+    restartScan() {
+      history = createLineHistory(Math.max(0, lineCount - RESCAN_LINE_COUNT));
     },
   };
 }

@@ -4,9 +4,10 @@ import type { AlignmentSegment } from '@appTypes/FaxImage';
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 
 import { createJumpDetector } from './JumpDetector';
-import type { Jump } from './JumpTest';
+import type { Jump } from './JumpVerification';
 import { createSlantEstimator } from './SlantEstimator';
 import { isSignificantChange } from './SlopeConsensus';
+import type { SlopeSearch } from './SlopeSearch';
 
 /** The ±300 ppm of the clocks, plus a margin for a stale stored rate. */
 const MAX_UNMEASURED_ERROR_PPM = 400;
@@ -47,24 +48,31 @@ export function createLineAligner(isRateMeasured: boolean): LineAligner {
   );
   const jumpDetector = createJumpDetector();
   const jumps: Jump[] = [];
+  let search: SlopeSearch | null = null;
+  let alignment: AlignmentSegment[] = [];
   let slope = 0;
   let lineCount = 0;
   let nextEstimateLineCount = MIN_ESTIMATE_INTERVAL_LINES;
 
   /** Returns whether `slope` changed. */
   function updateSlope(): boolean {
-    if (lineCount < nextEstimateLineCount) {
+    if (search === null && lineCount >= nextEstimateLineCount) {
+      search = slantEstimator.startSearch();
+      nextEstimateLineCount += Math.max(
+        MIN_ESTIMATE_INTERVAL_LINES,
+        ESTIMATE_INTERVAL_CHART_FRACTION * lineCount,
+      );
+    }
+    if (search === null || search.runStep()) {
       return false;
     }
-    nextEstimateLineCount += Math.max(
-      MIN_ESTIMATE_INTERVAL_LINES,
-      ESTIMATE_INTERVAL_CHART_FRACTION * lineCount,
-    );
-    const estimate = slantEstimator.estimateSlope();
+    const estimate = search.getEstimate();
+    search = null;
     if (estimate === null || !isSignificantChange(slope, estimate)) {
       return false;
     }
-    slope = estimate.slope;
+    slope = isSignificantChange(0, estimate) ? estimate.slope : 0;
+    jumpDetector.restartScan();
     return true;
   }
 
@@ -72,13 +80,17 @@ export function createLineAligner(isRateMeasured: boolean): LineAligner {
     addLine(pixels) {
       lineCount++;
       slantEstimator.addLine(pixels);
-      const jump = jumpDetector.addLine(pixels, slope);
+      const jump = jumpDetector.addLine(pixels, alignment);
       if (jump) {
         slantEstimator.addJump(jump.firstLine, jump.shiftPixels);
         jumps.push(jump);
       }
       const hasSlopeChanged = updateSlope();
-      return hasSlopeChanged || jump ? buildAlignment(slope, jumps) : null;
+      if (!hasSlopeChanged && !jump) {
+        return null;
+      }
+      alignment = buildAlignment(slope, jumps);
+      return alignment;
     },
   };
 }

@@ -1,6 +1,5 @@
 'worklet';
 
-import { shiftLine } from './ShiftLine';
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 
 import { normalizeEdges } from './EdgeMatching';
@@ -8,73 +7,93 @@ import { findEdges, type Edges } from './Edges';
 
 /** The most lines whose sum fits the 16 bits of `columnSums`. */
 export const HISTORY_LINE_COUNT = 256;
+/** A line with one or two strokes is weak evidence. */
 const LINE_ENERGY_FLOOR = 1.5;
+/** A profile with only residual noise is no evidence. */
 const PROFILE_ENERGY_FLOOR = 0.001;
 
-/** The latest lines, with the alignment known so far applied. */
+/** The aligned lines [firstLine, endLine), in ring buffers. */
 export interface LineHistory {
-  addLine(pixels: Uint8Array, shiftPixels: number): void;
-  /** Shifts the lines from `firstLine` on further by `shiftPixels`. */
-  shiftLines(firstLine: number, shiftPixels: number): void;
-  getLineEdges(lineIndex: number): Edges;
-  /** Returns the edges of the column profile: the mean of [firstLine, endLine). */
-  getProfileEdges(firstLine: number, endLine: number): Edges;
+  firstLine: number;
+  endLine: number;
+  lineEdges: Edges[];
+  /** The sum of each column over all lines before a line, modulo 65536. */
+  columnSums: Uint16Array[];
 }
 
-interface Entry {
-  pixels: Uint8Array;
-  shiftPixels: number;
-  edges: Edges;
-  /** The running sum of each column up to this line, modulo 65536. */
-  columnSums: Uint16Array;
+/** Normalized edges from above and below a possible jump. */
+export interface EdgePair {
+  upper: Edges;
+  lower: Edges;
 }
 
-export function createLineHistory(): LineHistory {
-  const entries: Entry[] = [];
-  let lineCount = 0;
-
-  function getEntry(lineIndex: number): Entry {
-    return entries[lineIndex % HISTORY_LINE_COUNT];
-  }
-
-  function getSumsBefore(lineIndex: number): Uint16Array {
-    return lineIndex === 0
-      ? new Uint16Array(LINE_WIDTH_PIXELS)
-      : getEntry(lineIndex - 1).columnSums;
-  }
-
-  function setLine(lineIndex: number, pixels: Uint8Array, shiftPixels: number) {
-    const shifted = shiftLine(pixels, shiftPixels);
-    const columnSums = getSumsBefore(lineIndex).slice();
-    for (let column = shifted.length - 1; column >= 0; column--) {
-      columnSums[column] += shifted[column];
-    }
-    entries[lineIndex % HISTORY_LINE_COUNT] = {
-      pixels,
-      shiftPixels,
-      edges: normalizeEdges(findEdges(shifted), LINE_ENERGY_FLOOR),
-      columnSums,
-    };
-  }
-
+export function createLineHistory(firstLine: number): LineHistory {
+  const zeros = new Uint16Array(LINE_WIDTH_PIXELS);
   return {
-    addLine: (pixels, shiftPixels) => setLine(lineCount++, pixels, shiftPixels),
-    shiftLines(firstLine, shiftPixels) {
-      for (let lineIndex = firstLine; lineIndex < lineCount; lineIndex++) {
-        const entry = getEntry(lineIndex);
-        setLine(lineIndex, entry.pixels, entry.shiftPixels + shiftPixels);
-      }
-    },
-    getLineEdges: lineIndex => getEntry(lineIndex).edges,
-    getProfileEdges(firstLine, endLine) {
-      const firstSums = getSumsBefore(firstLine);
-      const endSums = getSumsBefore(endLine);
-      const profile = new Float32Array(LINE_WIDTH_PIXELS);
-      for (let column = profile.length - 1; column >= 0; column--) {
-        const sum = (endSums[column] - firstSums[column]) & 0xffff;
-        profile[column] = sum / (endLine - firstLine);
-      }
-      return normalizeEdges(findEdges(profile), PROFILE_ENERGY_FLOOR);
-    },
+    firstLine,
+    endLine: firstLine,
+    lineEdges: new Array<Edges>(HISTORY_LINE_COUNT),
+    columnSums: new Array<Uint16Array>(HISTORY_LINE_COUNT).fill(zeros),
+  };
+}
+
+export function appendLine(history: LineHistory, pixels: Uint8Array): void {
+  const slot = history.endLine % HISTORY_LINE_COUNT;
+  const sums = history.columnSums[slot].slice();
+  for (let column = sums.length - 1; column >= 0; column--) {
+    sums[column] += pixels[column];
+  }
+  history.lineEdges[slot] = normalizeEdges(
+    findEdges(pixels),
+    LINE_ENERGY_FLOOR,
+  );
+  history.endLine++;
+  history.columnSums[history.endLine % HISTORY_LINE_COUNT] = sums;
+  history.firstLine = Math.max(
+    history.firstLine,
+    history.endLine + 1 - HISTORY_LINE_COUNT,
+  );
+}
+
+export function getLineEdges(history: LineHistory, lineIndex: number): Edges {
+  return history.lineEdges[lineIndex % HISTORY_LINE_COUNT];
+}
+
+/** Returns the edges of a column profile: the mean of lines [firstLine, endLine). */
+export function getProfileEdges(
+  history: LineHistory,
+  firstLine: number,
+  endLine: number,
+): Edges {
+  const firstSums = history.columnSums[firstLine % HISTORY_LINE_COUNT];
+  const endSums = history.columnSums[endLine % HISTORY_LINE_COUNT];
+  const lineCount = endLine - firstLine;
+  const profile = new Float32Array(LINE_WIDTH_PIXELS);
+  for (let column = profile.length - 1; column >= 0; column--) {
+    profile[column] =
+      ((endSums[column] - firstSums[column]) & 0xffff) / lineCount;
+  }
+  return normalizeEdges(findEdges(profile), PROFILE_ENERGY_FLOOR);
+}
+
+/** Returns the lines on either side of `lineIndex`. */
+export function getLinePair(history: LineHistory, lineIndex: number): EdgePair {
+  return {
+    upper: getLineEdges(history, lineIndex - 1),
+    lower: getLineEdges(history, lineIndex + 1),
+  };
+}
+
+/** Returns the profiles of up to `lineCount` lines on either side of `lineIndex`. */
+export function getProfilePair(
+  history: LineHistory,
+  lineIndex: number,
+  lineCount: number,
+): EdgePair {
+  const firstLine = Math.max(history.firstLine, lineIndex - lineCount);
+  const endLine = Math.min(history.endLine, lineIndex + 1 + lineCount);
+  return {
+    upper: getProfileEdges(history, firstLine, lineIndex),
+    lower: getProfileEdges(history, lineIndex + 1, endLine),
   };
 }

@@ -3,19 +3,14 @@
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 import { wrapSigned } from '@utils/Numbers';
 
-import { POLARITIES, type Edges } from './Edges';
-
-/** Normalized edges from above and below a possible jump. */
-export interface EdgePair {
-  upper: Edges;
-  lower: Edges;
-}
+import { POLARITIES } from './Edges';
+import type { EdgePair } from './LineHistory';
 
 export interface ShiftPeak {
   shiftPixels: number;
   correlation: number;
-  /** The correlation of the next peak; high for a periodic pattern. */
-  secondCorrelation: number;
+  /** The excess over the second highest peak; low for a periodic pattern. */
+  prominence: number;
 }
 
 /** Sloping isobars spread a correlation peak over this many pixels each way. */
@@ -65,6 +60,6 @@ export function findBestShift(pairs: EdgePair[]): ShiftPeak {
   return {
     shiftPixels: wrapSigned(peak.bin, width),
     correlation: peak.correlation,
-    secondCorrelation: findPeak(votes).correlation,
+    prominence: peak.correlation - findPeak(votes).correlation,
   };
 }

@@ -4,22 +4,20 @@ import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 
 import { shiftEdges } from './EdgeMatching';
 import { findEdges, type EdgeRow } from './Edges';
-import { findSlopeConsensus, type SlopeEstimate } from './SlopeConsensus';
-import { createSlopeVotes, SLOPE_BIN_WIDTH } from './SlopeVotes';
-import { findStraightEdges } from './StraightEdges';
+import { createSlopeSearch, type SlopeSearch } from './SlopeSearch';
+import { createSlopeVotes } from './SlopeVotes';
 
 /** Averaging more lines would smear an edge at the largest slant. */
 export const BAND_LINE_COUNT = 4;
 /** Bounds the cost of an estimate: every other band is dropped beyond it. */
 const MAX_RETAINED_BAND_COUNT = 80;
-const CANDIDATE_SLOPE_COUNT = 3;
 
 export interface SlantEstimator {
   addLine(pixels: Uint8Array): void;
   /** Records that the lines from `firstLine` on are displaced by `shiftPixels`. */
   addJump(firstLine: number, shiftPixels: number): void;
-  /** Returns null unless the lines so far show one unambiguous slope. */
-  estimateSlope(): SlopeEstimate | null;
+  /** Starts a search over the lines added so far. */
+  startSearch(): SlopeSearch;
 }
 
 /**
@@ -76,22 +74,7 @@ export function createSlantEstimator(
         }
       }
     },
-    estimateSlope() {
-      if (bands.length < 2) {
-        return null;
-      }
-      const peakSlopes = votes.getPeakSlopes(CANDIDATE_SLOPE_COUNT);
-      // Vertical edges are always searched for, because they win a tie.
-      const candidates = peakSlopes.some(
-        slope => Math.abs(slope) <= SLOPE_BIN_WIDTH,
-      )
-        ? peakSlopes
-        : [0, ...peakSlopes];
-      return findSlopeConsensus(
-        candidates.flatMap(slope =>
-          findStraightEdges(bands, slope, SLOPE_BIN_WIDTH),
-        ),
-      );
-    },
+    startSearch: () =>
+      createSlopeSearch([...bands], votes.getCandidateSlopes()),
   };
 }

@@ -16,6 +16,8 @@ export interface SlopeEstimate {
 const MIN_SUPPORT_ROW_COUNT = 12;
 /** Edges are parallel if they diverge by less than this over their span. */
 const MAX_DIVERGENCE_PIXELS = 1;
+/** Noise or fading alone does not make an edge diverge by this much. */
+const MIN_CONFLICT_DIVERGENCE_PIXELS = 2.5;
 /** A slope with this fraction of the best support makes the best ambiguous. */
 const AMBIGUOUS_SUPPORT_RATIO = 0.5;
 /** Lines move by whole pixels, so a smaller correction only adds a step. */
@@ -24,17 +26,20 @@ const MIN_CORRECTION_STANDARD_ERRORS = 2;
 
 /** Proportional to the inverse variance of the slope of an unbroken edge. */
 function getWeight(edge: StraightEdge): number {
-  return edge.rowCount ** 3;
+  return edge.score ** 3;
 }
 
 function sumWeights(edges: StraightEdge[]): number {
   return getSum(edges.map(getWeight));
 }
 
+function getDivergence(edge: StraightEdge, slope: number): number {
+  return Math.abs(edge.slope - slope) * edge.spanLines;
+}
+
 function selectParallel(edges: StraightEdge[], slope: number): StraightEdge[] {
   return edges.filter(
-    edge =>
-      Math.abs(edge.slope - slope) * edge.spanLines <= MAX_DIVERGENCE_PIXELS,
+    edge => getDivergence(edge, slope) <= MAX_DIVERGENCE_PIXELS,
   );
 }
 
@@ -51,9 +56,19 @@ function getSupport(parallelEdges: StraightEdge[]): number {
     areSeparateStrokes(edge.column, strongest.column),
   );
   return Math.min(
-    strongest.rowCount,
-    getSum(otherStrokes.map(edge => edge.rowCount)),
+    strongest.score,
+    getSum(otherStrokes.map(edge => edge.score)),
   );
+}
+
+/** Returns the set of parallel edges with the most support. */
+function findBestGroup(edges: StraightEdge[]): StraightEdge[] {
+  return edges
+    .map(edge => selectParallel(edges, edge.slope))
+    .reduce(
+      (best, group) => (getSupport(group) > getSupport(best) ? group : best),
+      [],
+    );
 }
 
 function averageSlopes(parallelEdges: StraightEdge[]): SlopeEstimate {
@@ -79,26 +94,21 @@ export function findSlopeConsensus(
   const edges = [...straightEdges].sort(
     (first, second) => getWeight(second) - getWeight(first),
   );
-  const groups = edges.map(edge => selectParallel(edges, edge.slope));
-  const maxSupport = Math.max(...groups.map(getSupport));
-  if (maxSupport < MIN_SUPPORT_ROW_COUNT) {
+  const best = findBestGroup(edges);
+  if (getSupport(best) < MIN_SUPPORT_ROW_COUNT) {
     return null;
   }
-  const minSupport = AMBIGUOUS_SUPPORT_RATIO * maxSupport;
-  const vertical = selectParallel(edges, 0);
-  if (getSupport(vertical) >= minSupport) {
-    return { ...averageSlopes(vertical), slope: 0 };
-  }
-  const [best, ...others] = groups
-    .filter(group => getSupport(group) >= minSupport)
-    .sort((first, second) => sumWeights(second) - sumWeights(first))
-    .map(averageSlopes);
-  const isAmbiguous = others.some(
-    other =>
-      Math.abs(other.slope - best.slope) * other.spanLines >
-      3 * MAX_DIVERGENCE_PIXELS,
+  const estimate = averageSlopes(best);
+  const conflicting = edges.filter(
+    edge =>
+      getDivergence(edge, estimate.slope) > MIN_CONFLICT_DIVERGENCE_PIXELS,
   );
-  return isAmbiguous ? null : best;
+  const minSupport = AMBIGUOUS_SUPPORT_RATIO * getSupport(best);
+  const vertical = selectParallel(conflicting, 0);
+  if (getSupport(vertical) >= minSupport) {
+    return averageSlopes(vertical);
+  }
+  return getSupport(findBestGroup(conflicting)) >= minSupport ? null : estimate;
 }
 
 export function isSignificantChange(

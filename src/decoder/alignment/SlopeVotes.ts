@@ -7,13 +7,27 @@ export const SLOPE_BIN_WIDTH = 0.01;
 
 /** Distances between paired bands; unequal steps avoid aliasing with a grid. */
 const PAIR_DISTANCES_BANDS = [6, 7, 9, 12, 13];
+const PEAK_COUNT = 4;
 const HISTORY_BAND_COUNT = Math.max(...PAIR_DISTANCES_BANDS);
 
 /** A coarse histogram of the slopes between edges of nearby bands. */
 export interface SlopeVotes {
   addBand(band: EdgeRow): void;
-  /** Returns the slopes of the `peakCount` highest peaks. */
-  getPeakSlopes(peakCount: number): number[];
+  /** Returns the slopes of the highest peaks; none without votes. */
+  getCandidateSlopes(): number[];
+}
+
+/** Returns the local maxima of the smoothed histogram, highest first. */
+function findPeakBins(votes: Uint32Array): number[] {
+  const heights = votes.map(
+    (count, bin) => (votes[bin - 1] ?? 0) + 2 * count + (votes[bin + 1] ?? 0),
+  );
+  return Array.from(heights.keys())
+    .filter(
+      bin =>
+        heights[bin] > heights[bin - 1] && heights[bin] >= heights[bin + 1],
+    )
+    .sort((first, second) => heights[second] - heights[first]);
 }
 
 export function createSlopeVotes(maxSlope: number): SlopeVotes {
@@ -57,17 +71,16 @@ export function createSlopeVotes(maxSlope: number): SlopeVotes {
       });
       history = [band, ...history].slice(0, HISTORY_BAND_COUNT);
     },
-    getPeakSlopes(peakCount) {
-      const peakBins: number[] = [];
-      for (let bin = 1; bin < votes.length - 1; bin++) {
-        if (votes[bin] > votes[bin - 1] && votes[bin] >= votes[bin + 1]) {
-          peakBins.push(bin);
-        }
+    getCandidateSlopes() {
+      const peakBins = findPeakBins(votes).slice(0, PEAK_COUNT);
+      // Vertical edges win a tie, so they are searched for even without a peak.
+      if (
+        peakBins.length > 0 &&
+        peakBins.every(bin => Math.abs(bin - centerBin) > 1)
+      ) {
+        peakBins.push(centerBin);
       }
-      return peakBins
-        .sort((first, second) => votes[second] - votes[first])
-        .slice(0, peakCount)
-        .map(bin => (bin - centerBin) * SLOPE_BIN_WIDTH);
+      return peakBins.map(bin => (bin - centerBin) * SLOPE_BIN_WIDTH);
     },
   };
 }

@@ -1,10 +1,6 @@
 'worklet';
 
-import {
-  clusterEdges,
-  countCoincidences,
-  type EdgeCluster,
-} from './EdgeProjection';
+import { clusterEdges, type EdgeCluster } from './EdgeProjection';
 import { POLARITIES, type EdgeRow } from './Edges';
 import { fitLine } from './Statistics';
 
@@ -16,57 +12,60 @@ export interface StraightEdge {
   slope: number;
   slopeStandardError: number;
   spanLines: number;
-  rowCount: number;
+  /** The number of rows that contain the edge, each weighted by how well it fits. */
+  score: number;
 }
 
 /** More rows than a glyph covers, or than noise aligns by chance. */
 const MIN_ROW_COUNT = 8;
 /** Excludes symbols that happen to line up in a long chart. */
 const MIN_ROW_FRACTION = 0.15;
-/** Drift over all rows between neighboring slopes of the search. */
-const SEARCH_STEP_PIXELS = 1.5;
-
-function findSharpestSlope(rows: EdgeRow[], center: number, radius: number) {
-  const spanLines = rows[rows.length - 1].lineIndex - rows[0].lineIndex;
-  const step = SEARCH_STEP_PIXELS / spanLines;
-  const stepCount = Math.ceil(radius / step);
-  let best = { slope: center, pairCount: 0 };
-  for (let index = -stepCount; index <= stepCount; index++) {
-    const slope = center + index * step;
-    const pairCount = countCoincidences(rows, slope);
-    if (pairCount > best.pairCount) {
-      best = { slope, pairCount };
-    }
-  }
-  return best.slope;
-}
+/** A frame or a margin runs down most of the page; an isobar curves away. */
+const MIN_SPAN_FRACTION = 0.75;
+/** No isobar is straight for this long, so it suffices on a longer page. */
+const SUFFICIENT_SPAN_LINES = 300;
+/** A row this far from the fitted line counts half. */
+const HALF_SCORE_RESIDUAL_PIXELS = 0.8;
 
 function fitStraightEdge(
   { lineIndexes, columns }: EdgeCluster,
   projectionSlope: number,
 ): StraightEdge {
-  const fit = fitLine(lineIndexes, columns);
+  const { intercept, slope, slopeStandardError } = fitLine(
+    lineIndexes,
+    columns,
+  );
+  let score = 0;
+  for (let index = 0; index < columns.length; index++) {
+    const residual = columns[index] - intercept - slope * lineIndexes[index];
+    score += 1 / (1 + (residual / HALF_SCORE_RESIDUAL_PIXELS) ** 2);
+  }
   return {
-    column: fit.intercept,
-    slope: projectionSlope + fit.slope,
-    slopeStandardError: fit.slopeStandardError,
+    column: intercept,
+    slope: projectionSlope + slope,
+    slopeStandardError,
     spanLines: lineIndexes[lineIndexes.length - 1] - lineIndexes[0],
-    rowCount: lineIndexes.length,
+    score,
   };
 }
 
-/** Finds the straight edges of the dominant slope within `radius` of `center`. */
+export function getSpanLines(rows: EdgeRow[]): number {
+  return rows[rows.length - 1].lineIndex - rows[0].lineIndex;
+}
+
+/** Finds the long straight edges whose slope is close to `slope`. */
 export function findStraightEdges(
   rows: EdgeRow[],
-  center: number,
-  radius: number,
+  slope: number,
 ): StraightEdge[] {
-  if (rows.length < MIN_ROW_COUNT) {
-    return [];
-  }
-  const slope = findSharpestSlope(rows, center, radius);
   const minRowCount = Math.max(MIN_ROW_COUNT, MIN_ROW_FRACTION * rows.length);
+  const minSpanLines = Math.min(
+    MIN_SPAN_FRACTION * getSpanLines(rows),
+    SUFFICIENT_SPAN_LINES,
+  );
   return POLARITIES.flatMap(polarity =>
     clusterEdges(rows, polarity, slope, minRowCount),
-  ).map(cluster => fitStraightEdge(cluster, slope));
+  )
+    .map(cluster => fitStraightEdge(cluster, slope))
+    .filter(edge => edge.spanLines >= minSpanLines);
 }
