@@ -95,6 +95,6 @@ export function findProfileChange(
   }
   const { shiftPixels, correlation } = findBestShift([profiles]);
   return correlation > MATCHING_PROFILE_CORRELATION
-    ? findChangePoint(history, endLine, profiles.upper, shiftPixels)
+    ? findChangePoint(history, profiles.upper, shiftPixels)
     : null;
 }
