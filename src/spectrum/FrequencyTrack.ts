@@ -1,6 +1,6 @@
 'worklet';
 
-import type { BasebandBlock } from '@decoder/Baseband';
+import { type BasebandBlock, createBasebandBlock } from '@decoder/Baseband';
 import { CENTER_HZ, LINE_WIDTH_PIXELS, PIXEL_RATE_HZ } from '@utils/FaxFormat';
 import { clamp, wrapSigned } from '@utils/Numbers';
 
@@ -20,6 +20,8 @@ const POINT_RATE_HZ = PIXEL_RATE_HZ / HOP_SAMPLE_COUNT;
 const TRACK_BIN_HZ = PIXEL_RATE_HZ / WINDOW_SIZE;
 /** Clipping gives a thin line's small step the weight of a full edge. */
 const MAX_STEP_HZ = 40;
+/** Points this close are at one level: twice their scatter at 0 dB SNR. */
+export const LEVEL_TOLERANCE_HZ = 12;
 
 /** 770 to 3030 Hz: black and white at any reported offset, above engine rumble. */
 const CARRIER_START_BIN = 6;
@@ -30,7 +32,7 @@ const NOISE_END_BIN = 22;
 /** Window leakage is below -41 dB at this distance from the carrier. */
 const NOISE_GUARD_BIN_COUNT = 4;
 
-/** The last `TRACK_POINT_COUNT` points at most, oldest first. */
+/** Equally long series of `POINTS_PER_LINE` points a line, oldest first. */
 export interface FrequencyTrack {
   /** The frequency of the strongest component. */
   frequenciesHz: number[];
@@ -42,7 +44,8 @@ export interface FrequencyTrack {
 
 export interface FrequencyTracker {
   processBlock(block: BasebandBlock): void;
-  getTrack(lineCount: number): FrequencyTrack;
+  /** Discards all but the last `lineCount` lines, and returns those. */
+  trimTrack(lineCount: number): FrequencyTrack;
 }
 
 /** Refines the interpolated peak by its phase advance over one hop. */
@@ -84,10 +87,7 @@ function measureResidualDensity(
  * is not biased by noise, a weaker carrier or the loudspeaker's response.
  */
 export function createFrequencyTracker(): FrequencyTracker {
-  const previous = {
-    real: new Float32Array(WINDOW_SIZE),
-    imaginary: new Float32Array(WINDOW_SIZE),
-  };
+  const previous = createBasebandBlock(WINDOW_SIZE);
   let previousHz = CENTER_HZ;
   let frequenciesHz: number[] = [];
   let stepsHz: number[] = [];
@@ -114,7 +114,7 @@ export function createFrequencyTracker(): FrequencyTracker {
       HOP_SAMPLE_COUNT,
       addPoint,
     ),
-    getTrack(lineCount) {
+    trimTrack(lineCount) {
       frequenciesHz = frequenciesHz.slice(-lineCount * POINTS_PER_LINE);
       stepsHz = stepsHz.slice(-lineCount * POINTS_PER_LINE);
       residualDensities = residualDensities.slice(-lineCount * POINTS_PER_LINE);

@@ -1,51 +1,92 @@
 'worklet';
 
-import { type FrequencyTrack, POINTS_PER_LINE } from './FrequencyTrack';
-import { getMean } from './Series';
+import { computeMean } from '@utils/Statistics';
+
+import {
+  type FrequencyTrack,
+  LEVEL_TOLERANCE_HZ,
+  POINTS_PER_LINE,
+} from './FrequencyTrack';
 
 /** Stations shift by 800 Hz or, like Pinneberg, by up to 850 Hz. */
 export const MIN_SHIFT_HZ = 800;
 export const MAX_SHIFT_HZ = 850;
+/** The first point after an edge is inexact by about this much. */
 const SHIFT_TOLERANCE_HZ = 50;
-/** About twice the scatter of the frequency track at 0 dB SNR. */
-export const LEVEL_TOLERANCE_HZ = 12;
+/** From the third point of a run, both windows of a phase advance lie in it. */
+const MIN_SHIFT_RUN_LENGTH = 3;
+/** A one-pixel line displaces a point by 30 Hz. */
+const DISPLACEMENT_HZ = 20;
 /** Thin lines displace a point by up to half of the track's point rate. */
 const GRAY_DISTANCE_HZ = 70;
 
-/** How the points of the latest line are distributed over frequency. */
+/**
+ * How the track points of the latest line are distributed over frequency.
+ * A steady point is at the level of its predecessor.
+ */
 export interface LineProfile {
-  /** The most frequent value: the paper of a chart, or the background of phasing. */
+  /** The most frequent level: the paper of a chart, or the background of phasing. */
   modeHz: number;
-  /** Points at the mode, whose predecessor is too. */
+  steadyCount: number;
   steadyModeCount: number;
   /** Steady points that are neither near the mode nor one shift from it. */
   steadyGrayCount: number;
-  /** Points over `GRAY_DISTANCE_HZ` from the mode. */
-  belowCount: number;
-  aboveCount: number;
+  belowModeCount: number;
+  aboveModeCount: number;
   /** Points one shift from the mode. */
   shiftedDownCount: number;
   shiftedUpCount: number;
-  /** Null without a long enough run at the other level. */
-  shiftHz: number | null;
+  /** The distance from the mode of each exactly measured shifted point. */
+  shiftsHz: number[];
+}
+
+export function isFaxShift(distanceHz: number): boolean {
+  return (
+    distanceHz >= MIN_SHIFT_HZ - SHIFT_TOLERANCE_HZ &&
+    distanceHz <= MAX_SHIFT_HZ + SHIFT_TOLERANCE_HZ
+  );
 }
 
 function findMode(frequenciesHz: number[]): number {
   const sorted = new Float64Array(frequenciesHz).sort();
   let densestStart = 0;
   let densestCount = 0;
-  for (let start = 0; start + densestCount < sorted.length; start++) {
-    while (sorted[start + densestCount] - sorted[start] <= LEVEL_TOLERANCE_HZ) {
-      densestStart = start;
+  for (let end = 0; end < sorted.length; end++) {
+    if (sorted[end] - sorted[end - densestCount] <= LEVEL_TOLERANCE_HZ) {
+      densestStart = end - densestCount;
       densestCount++;
     }
   }
   const coarseHz = sorted[densestStart + (densestCount >> 1)];
-  return getMean(
+  return computeMean(
     frequenciesHz.filter(
       frequencyHz => Math.abs(frequencyHz - coarseHz) <= LEVEL_TOLERANCE_HZ,
     ),
   );
+}
+
+function countPoint(
+  profile: LineProfile,
+  deviationHz: number,
+  isSteady: boolean,
+): void {
+  const distanceHz = Math.abs(deviationHz);
+  if (deviationHz > DISPLACEMENT_HZ) {
+    profile.aboveModeCount++;
+    profile.shiftedUpCount += isFaxShift(distanceHz) ? 1 : 0;
+  } else if (deviationHz < -DISPLACEMENT_HZ) {
+    profile.belowModeCount++;
+    profile.shiftedDownCount += isFaxShift(distanceHz) ? 1 : 0;
+  }
+  if (!isSteady) {
+    return;
+  }
+  profile.steadyCount++;
+  if (distanceHz <= LEVEL_TOLERANCE_HZ) {
+    profile.steadyModeCount++;
+  } else if (distanceHz > GRAY_DISTANCE_HZ && !isFaxShift(distanceHz)) {
+    profile.steadyGrayCount++;
+  }
 }
 
 export function measureLineProfile(track: FrequencyTrack): LineProfile {
@@ -53,38 +94,26 @@ export function measureLineProfile(track: FrequencyTrack): LineProfile {
   const stepsHz = track.stepsHz.slice(-POINTS_PER_LINE);
   const profile: LineProfile = {
     modeHz: findMode(frequenciesHz),
+    steadyCount: 0,
     steadyModeCount: 0,
     steadyGrayCount: 0,
-    belowCount: 0,
-    aboveCount: 0,
+    belowModeCount: 0,
+    aboveModeCount: 0,
     shiftedDownCount: 0,
     shiftedUpCount: 0,
-    shiftHz: null,
+    shiftsHz: [],
   };
-  const shiftsHz: number[] = [];
   let shiftedRunLength = 0;
-  frequenciesHz.forEach((frequencyHz, index) => {
-    const distanceHz = Math.abs(frequencyHz - profile.modeHz);
-    const isBelow = frequencyHz < profile.modeHz;
+  for (let index = 0; index < frequenciesHz.length; index++) {
+    const deviationHz = frequenciesHz[index] - profile.modeHz;
     const isSteady = Math.abs(stepsHz[index]) <= LEVEL_TOLERANCE_HZ;
-    const isShifted =
-      distanceHz >= MIN_SHIFT_HZ - SHIFT_TOLERANCE_HZ &&
-      distanceHz <= MAX_SHIFT_HZ + SHIFT_TOLERANCE_HZ;
-    shiftedRunLength = isShifted ? shiftedRunLength + 1 : 0;
-    if (distanceHz > GRAY_DISTANCE_HZ) {
-      profile[isBelow ? 'belowCount' : 'aboveCount']++;
+    countPoint(profile, deviationHz, isSteady);
+    shiftedRunLength = isFaxShift(Math.abs(deviationHz))
+      ? shiftedRunLength + 1
+      : 0;
+    if (isSteady && shiftedRunLength >= MIN_SHIFT_RUN_LENGTH) {
+      profile.shiftsHz.push(Math.abs(deviationHz));
     }
-    if (isShifted) {
-      profile[isBelow ? 'shiftedDownCount' : 'shiftedUpCount']++;
-      if (isSteady && shiftedRunLength >= 3) {
-        shiftsHz.push(distanceHz);
-      }
-    } else if (isSteady && distanceHz <= LEVEL_TOLERANCE_HZ) {
-      profile.steadyModeCount++;
-    } else if (isSteady && distanceHz > GRAY_DISTANCE_HZ) {
-      profile.steadyGrayCount++;
-    }
-  });
-  profile.shiftHz = shiftsHz.length > 0 ? getMean(shiftsHz) : null;
+  }
   return profile;
 }

@@ -2,12 +2,17 @@
 
 import type { SignalKind } from '@appTypes/Spectrum';
 import { CENTER_HZ } from '@utils/FaxFormat';
-import { clamp } from '@utils/Numbers';
+import { appendToHistory } from '@utils/Series';
 
-import { LEVEL_TOLERANCE_HZ, MAX_SHIFT_HZ, MIN_SHIFT_HZ } from './LineProfile';
-import type { LineStructure } from './LineStructure';
-import { appendToHistory, getMedian } from './Series';
-import type { ToneComb } from './ToneComb';
+import {
+  type FrequencyReference,
+  VOTE_FRAME_COUNT,
+  voteOnCenter,
+} from './CenterVote';
+import { findCombCarrier } from './CombCarrier';
+import { LEVEL_TOLERANCE_HZ, POINTS_PER_LINE } from './FrequencyTrack';
+import { createShiftEstimator } from './ShiftEstimator';
+import type { SignalEvidence } from './SignalEvidence';
 
 const FAX_SIGNALS: SignalKind[] = [
   'startTone',
@@ -17,86 +22,86 @@ const FAX_SIGNALS: SignalKind[] = [
 ];
 /** Below one shift, so that black that is in tune is never taken for white. */
 const MAX_OFFSET_HZ = 750;
-const MEASUREMENT_FRAME_COUNT = 9;
-const MIN_AGREEING_COUNT = 3;
-const AGREEMENT_HZ = 25;
-const SHIFT_HISTORY_LENGTH = 100;
-const MIN_SHIFT_COUNT = 8;
-const MIN_COST_MARGIN = 2.5;
-const CONTINUITY_COST_BONUS = 5;
+/** An offset that the signal stops confirming is withdrawn within a second. */
+const CONFIRMATION_TIMEOUT_FRAME_COUNT = 6;
+/** Echo and dense ink bias a mode that has fewer steady points than this. */
+const RELIABLE_MODE_POINT_COUNT = 16;
 
-function selectCarrier(
-  { candidates }: ToneComb,
-  knownOffsetHz: number | null,
-): number | null {
-  const [best, second] = candidates
-    .map(({ offsetHz, cost }) => {
-      const isKnown =
-        knownOffsetHz !== null &&
-        Math.abs(offsetHz - knownOffsetHz) <= AGREEMENT_HZ;
-      return { offsetHz, cost: isKnown ? cost - CONTINUITY_COST_BONUS : cost };
-    })
-    .sort((first, other) => first.cost - other.cost);
-  return second.cost - best.cost >= MIN_COST_MARGIN ? best.offsetHz : null;
+function findReference(
+  { powers, peaks, comb, lines }: SignalEvidence,
+  centerHz: number | null,
+): FrequencyReference | null {
+  if (comb) {
+    const carrierHz = findCombCarrier(powers, comb, centerHz);
+    return carrierHz === null
+      ? null
+      : { frequencyHz: carrierHz, role: 'carrier' };
+  }
+  const { modeHz, steadyModeCount } = lines.profile;
+  const isReliable =
+    steadyModeCount >= RELIABLE_MODE_POINT_COUNT ||
+    peaks.some(
+      peak => Math.abs(peak.frequencyHz - modeHz) <= LEVEL_TOLERANCE_HZ,
+    );
+  return isReliable ? { frequencyHz: modeHz, role: lines.modeColor } : null;
 }
 
-export function createOffsetEstimator() {
-  const measurementsHz: (number | null)[] = [];
-  let shiftsHz: number[] = [];
-  let knownOffsetHz: number | null = null;
+/** Creates an estimate of the mistuning in Hz, which is null when unknown. */
+export function createOffsetEstimator(): (
+  evidence: SignalEvidence,
+  signal: SignalKind,
+) => number | null {
+  const references: (FrequencyReference | null)[] = [];
+  let estimateShift = createShiftEstimator();
+  let centerHz: number | null = null;
+  let validFrameCount = 0;
 
-  function measureLineOffset({
-    profile,
-    modeColor,
-  }: LineStructure): number | null {
-    if (modeColor !== null && profile.shiftHz !== null) {
-      appendToHistory(shiftsHz, profile.shiftHz, SHIFT_HISTORY_LENGTH);
+  /** Blank paper or a margin cannot give a center, but shows that it has not moved. */
+  function isCenterConfirmed(
+    { peaks, comb, lines }: SignalEvidence,
+    shiftHz: number,
+  ): boolean {
+    const isBlackOrWhite = (frequencyHz: number) =>
+      centerHz !== null &&
+      Math.abs(Math.abs(frequencyHz - centerHz) - shiftHz / 2) <=
+        LEVEL_TOLERANCE_HZ;
+    const { modeHz, steadyModeCount } = lines.profile;
+    if (validFrameCount === 0) {
+      return (
+        !comb && isBlackOrWhite(modeHz) && steadyModeCount > POINTS_PER_LINE / 2
+      );
     }
-    const shiftHz =
-      shiftsHz.length >= MIN_SHIFT_COUNT
-        ? clamp(getMedian(shiftsHz), MIN_SHIFT_HZ, MAX_SHIFT_HZ)
-        : MIN_SHIFT_HZ;
-    const offsetsHz = {
-      black: profile.modeHz + shiftHz / 2 - CENTER_HZ,
-      white: profile.modeHz - shiftHz / 2 - CENTER_HZ,
-    };
-    const isKnown = (offsetHz: number) =>
-      knownOffsetHz !== null &&
-      Math.abs(offsetHz - knownOffsetHz) <= LEVEL_TOLERANCE_HZ;
-    if (modeColor !== null) {
-      return offsetsHz[modeColor];
-    }
-    return isKnown(offsetsHz.black) || isKnown(offsetsHz.white)
-      ? knownOffsetHz
-      : null;
+    return (
+      !comb &&
+      (isBlackOrWhite(modeHz) ||
+        peaks.some(peak => isBlackOrWhite(peak.frequencyHz)))
+    );
   }
 
-  return (
-    signal: SignalKind,
-    comb: ToneComb | null,
-    lines: LineStructure,
-  ): number | null => {
-    const measuredHz = comb
-      ? selectCarrier(comb, knownOffsetHz)
-      : measureLineOffset(lines);
-    appendToHistory(measurementsHz, measuredHz, MEASUREMENT_FRAME_COUNT);
-    if (!FAX_SIGNALS.includes(signal)) {
-      knownOffsetHz = null;
-      shiftsHz = lines.modeColor ? shiftsHz.slice(-MIN_SHIFT_COUNT) : [];
-      return null;
+  return (evidence, signal) => {
+    const isFax = FAX_SIGNALS.includes(signal);
+    if (!isFax && !evidence.lines.kind) {
+      centerHz = null;
+      estimateShift = createShiftEstimator();
     }
-    const validHz = measurementsHz
-      .filter(value => value !== null)
-      .filter(value => Math.abs(value) <= MAX_OFFSET_HZ);
-    const countAgreeing = (offsetHz: number) =>
-      validHz.filter(value => Math.abs(value - offsetHz) <= AGREEMENT_HZ)
-        .length;
-    const medianHz = getMedian(validHz);
-    if (countAgreeing(medianHz) >= MIN_AGREEING_COUNT) {
-      knownOffsetHz = medianHz;
+    const shiftHz = estimateShift(evidence.lines);
+    appendToHistory(
+      references,
+      findReference(evidence, centerHz),
+      VOTE_FRAME_COUNT,
+    );
+    const votedHz = voteOnCenter(references, shiftHz, centerHz);
+    const isMeasured =
+      votedHz !== null && Math.abs(votedHz - CENTER_HZ) <= MAX_OFFSET_HZ;
+    if (isMeasured) {
+      centerHz = votedHz;
     }
-    return knownOffsetHz !== null && countAgreeing(knownOffsetHz) > 0
-      ? knownOffsetHz
+    validFrameCount =
+      isMeasured || isCenterConfirmed(evidence, shiftHz)
+        ? CONFIRMATION_TIMEOUT_FRAME_COUNT
+        : Math.max(0, validFrameCount - 1);
+    return isFax && centerHz !== null && validFrameCount > 0
+      ? centerHz - CENTER_HZ
       : null;
   };
 }

@@ -1,88 +1,73 @@
 'worklet';
 
-import { convertPowerToDb } from './Decibels';
-import { getTonePower } from './PowerSpectrum';
-import { appendToHistory, getMean, getMedian } from './Series';
+import { clamp } from '@utils/Numbers';
+import { appendToHistory, getQuantile } from '@utils/Series';
+import { computeRobustSigma } from '@utils/Statistics';
+
+import { CLEAR_PEAK_PROMINENCE, type SignalEvidence } from './SignalEvidence';
 import type { SpectralPeak } from './SpectralPeaks';
 
-/** 12 dB, which noise does not reach even when a cabin's echo colors it. */
-const MIN_NEW_PEAK_PROMINENCE = 16;
-/** Another peak takes over at 3 dB, so equal sidebands do not alternate. */
+/** Another peak takes over at 3 dB, so that equal sidebands do not alternate. */
 const TAKEOVER_POWER_RATIO = 2;
 const SAME_PEAK_HZ = 40;
-const FREQUENCY_FRAME_COUNT = 15;
-const MIN_FRAME_COUNT = 3;
+const MEDIAN_FRAME_COUNT = 9;
+/** Colored noise can pass for a signal for a frame or two. */
+const MIN_FRAME_COUNT = 4;
+/** The readout ignores changes within three standard deviations of the peak. */
+const DEADBAND_SIGMA_COUNT = 3;
 const MIN_DEADBAND_HZ = 0.5;
-const STEADINESS_FRAME_COUNT = 8;
-/** Keying or modulation changes the level by about 5 dB a frame; fading by less. */
-const MAX_STEADY_CHANGE_DB = 1.5;
+const MAX_DEADBAND_HZ = 20;
 
-export interface TrackedPeak {
-  frequencyHz: number;
-  /** True when the level is constant, as for an unmodulated carrier. */
-  isSteady: boolean;
+function selectPeak(peaks: SpectralPeak[], previousHz: number): SpectralPeak {
+  const strongest =
+    peaks.find(peak => peak.prominence >= CLEAR_PEAK_PROMINENCE) ?? peaks[0];
+  const previous = peaks.find(
+    peak => Math.abs(peak.frequencyHz - previousHz) <= SAME_PEAK_HZ,
+  );
+  return previous && TAKEOVER_POWER_RATIO * previous.power >= strongest.power
+    ? previous
+    : strongest;
 }
 
-export function createPeakTracker() {
+/** Creates a stable readout of the strongest peak; `hasSignal` false resets it. */
+export function createPeakTracker(): (
+  evidence: SignalEvidence,
+  hasSignal: boolean,
+) => number | null {
   let frequenciesHz: number[] = [];
-  let levelsDb: number[] = [];
-  let reportedHz = 0;
+  let selectedHz = 0;
+  let readoutHz: number | null = null;
 
-  function selectPeak(peaks: SpectralPeak[]): SpectralPeak | undefined {
-    const latestHz = frequenciesHz[frequenciesHz.length - 1];
-    const tracked = peaks.find(
-      peak => Math.abs(peak.frequencyHz - latestHz) <= SAME_PEAK_HZ,
-    );
-    const strongest = peaks.find(
-      peak => peak.prominence >= MIN_NEW_PEAK_PROMINENCE,
-    );
-    if (
-      tracked &&
-      TAKEOVER_POWER_RATIO * tracked.power >= (strongest?.power ?? 0)
-    ) {
-      return tracked;
-    }
-    frequenciesHz = [];
-    levelsDb = [];
-    return strongest;
-  }
-
-  let missingCount = Infinity;
-  return (
-    peaks: SpectralPeak[],
-    periodogram: Float32Array,
-  ): TrackedPeak | null => {
-    const peak = selectPeak(peaks);
-    if (peak) {
-      appendToHistory(frequenciesHz, peak.frequencyHz, FREQUENCY_FRAME_COUNT);
+  return ({ peaks, lines }, hasSignal) => {
+    if (!hasSignal) {
+      frequenciesHz = [];
+      readoutHz = null;
+    } else if (peaks.length > 0) {
+      selectedHz = selectPeak(peaks, selectedHz).frequencyHz;
+      // The phase steps at thin lines move a chart's spectral peak, but not its mode.
+      const isPictureMode =
+        lines.kind === 'picture' &&
+        Math.abs(lines.profile.modeHz - selectedHz) <= SAME_PEAK_HZ;
       appendToHistory(
-        levelsDb,
-        convertPowerToDb(getTonePower(periodogram, peak.frequencyHz)),
-        STEADINESS_FRAME_COUNT,
+        frequenciesHz,
+        isPictureMode ? lines.profile.modeHz : selectedHz,
+        MEDIAN_FRAME_COUNT,
       );
     }
-    if (frequenciesHz.length < MIN_FRAME_COUNT) {
-      return ++missingCount <= 5
-        ? { frequencyHz: reportedHz, isSteady: false }
-        : null;
+    if (frequenciesHz.length >= MIN_FRAME_COUNT) {
+      const medianHz = getQuantile(frequenciesHz, 0.5);
+      const sigmaHz = computeRobustSigma(
+        frequenciesHz.map(frequencyHz => frequencyHz - medianHz),
+      );
+      const deadbandHz = clamp(
+        DEADBAND_SIGMA_COUNT * sigmaHz,
+        MIN_DEADBAND_HZ,
+        MAX_DEADBAND_HZ,
+      );
+      if (readoutHz === null || Math.abs(medianHz - readoutHz) > deadbandHz) {
+        readoutHz = medianHz;
+      }
     }
-    missingCount = 0;
-    const medianHz = getMedian(frequenciesHz);
-    const scatterHz = getMedian(
-      frequenciesHz.map(value => Math.abs(value - medianHz)),
-    );
-    if (
-      Math.abs(medianHz - reportedHz) >
-      Math.max(MIN_DEADBAND_HZ, Math.min(10, 3 * scatterHz))
-    ) {
-      reportedHz = medianHz;
-    }
-    const changesDb = levelsDb
-      .slice(1)
-      .map((levelDb, index) => Math.abs(levelDb - levelsDb[index]));
-    return {
-      frequencyHz: reportedHz,
-      isSteady: getMean(changesDb) <= MAX_STEADY_CHANGE_DB,
-    };
+    return readoutHz;
   };
 }

@@ -1,7 +1,10 @@
 'worklet';
 
-import { type FrequencyTrack, POINTS_PER_LINE } from './FrequencyTrack';
-import { LEVEL_TOLERANCE_HZ } from './LineProfile';
+import {
+  type FrequencyTrack,
+  LEVEL_TOLERANCE_HZ,
+  POINTS_PER_LINE,
+} from './FrequencyTrack';
 
 const LINE_COUNT = 3;
 /** The 5% pulse spans three points, of which echo can hide the first. */

@@ -1,10 +1,10 @@
 'worklet';
 
 import { LINE_SECONDS, PIXEL_RATE_HZ } from '@utils/FaxFormat';
+import { appendToHistory } from '@utils/Series';
 
 import { MIN_POWER } from './Decibels';
 import { FIRST_BIN_HZ } from './ShortTimeFourier';
-import { appendToHistory } from './Series';
 import { FRAME_RATE_HZ } from './TraceFormat';
 
 /** A 142 ms window: adjacent frames overlap, and a bin is 7 Hz wide. */
@@ -81,7 +81,7 @@ export function createSpectrumAverager(): (
   );
 
   return powers => {
-    appendToHistory(history, powers.slice(), FRAMES_PER_LINE);
+    appendToHistory(history, powers, FRAMES_PER_LINE);
     const [first, second, third, fourth, fifth] = history;
     const size = powers.length;
     const average = new Float32Array(size);

@@ -1,87 +1,145 @@
 'worklet';
 
 import type { SignalKind } from '@appTypes/Spectrum';
+import { appendToHistory } from '@utils/Series';
 
-import type { LineStructure } from './LineStructure';
-import type { TrackedPeak } from './PeakTracker';
-import type { ToneComb } from './ToneComb';
+import { LEVEL_TOLERANCE_HZ } from './FrequencyTrack';
+import { isFaxShift } from './LineProfile';
+import type { Activity, SignalEvidence } from './SignalEvidence';
+import { FRAME_RATE_HZ } from './TraceFormat';
 
-export interface SignalEvidence {
-  isSilent: boolean;
-  peak: TrackedPeak | null;
-  comb: ToneComb | null;
-  lines: LineStructure;
+/** A kind ends after 2.5 s unobserved, by when a following picture is recognized. */
+const HISTORY_FRAME_COUNT = 25;
+const ENTRY_FRAME_COUNT = 4;
+/** Phasing looks like a steady tone until three lines have arrived. */
+const TONE_ENTRY_FRAME_COUNT = 10;
+/** Blank paper is a steady tone; text bulletins have up to a minute of it. */
+const MAX_BLANK_FRAME_COUNT = 60 * FRAME_RATE_HZ;
+/** A selective fade can remove the phasing pulse for some seconds. */
+const MAX_PULSELESS_FRAME_COUNT = 4 * FRAME_RATE_HZ;
+const MIN_BACKGROUND_POINT_COUNT = 4;
+/** A margin is a short pulse, unlike the black of half-and-half phasing. */
+const MAX_MARGIN_POINT_COUNT = 15;
+
+function classifyFrame(
+  { comb, lines }: SignalEvidence,
+  activity: Activity,
+  isSteadyTone: boolean,
+): SignalKind {
+  if (activity !== 'signal') {
+    return activity;
+  }
+  return comb?.kind ?? lines.kind ?? (isSteadyTone ? 'tone' : 'other');
 }
 
-function classifyFrame({
-  isSilent,
-  peak,
-  comb,
-  lines,
-}: SignalEvidence): SignalKind {
-  if (isSilent) {
-    return 'nothing';
-  }
-  const faxKind = comb?.kind ?? lines.kind;
-  if (faxKind) {
-    return faxKind;
-  }
-  if (peak) {
-    return peak.isSteady ? 'tone' : 'other';
-  }
-  return 'noise';
+/** Tests whether a `current` signal, or the one after it, can briefly look like `observed`. */
+function canResemble(current: SignalKind, observed: SignalKind): boolean {
+  return observed === 'tone'
+    ? current !== 'stopTone'
+    : observed === 'phasing' && current === 'picture';
 }
 
-function getSwitchFrameCount(current: SignalKind, next: SignalKind): number {
-  if (current === 'picture' && next === 'phasing') {
-    return 20;
-  }
+/** Chooses the kind to report from the per-frame `observations`, oldest first. */
+function debounceKind(
+  current: SignalKind,
+  observations: SignalKind[],
+): SignalKind {
+  const latest = observations[observations.length - 1];
+  const isCurrentObserved =
+    current !== 'noise' &&
+    current !== 'nothing' &&
+    observations.includes(current);
+
+  const entryFrameCount =
+    latest === 'tone' ? TONE_ENTRY_FRAME_COUNT : ENTRY_FRAME_COUNT;
+  const mayEnter =
+    latest !== 'noise' &&
+    latest !== 'other' &&
+    !(isCurrentObserved && canResemble(current, latest));
   if (
-    ['nothing', 'startTone', 'stopTone', 'phasing', 'picture'].includes(next)
+    mayEnter &&
+    observations.slice(-entryFrameCount).every(kind => kind === latest)
   ) {
-    return 4;
+    return latest;
   }
-  if (next === 'tone' && ['noise', 'stopTone'].includes(current)) {
-    return 12;
+  if (isCurrentObserved) {
+    return current;
   }
-  return 22;
+  // Voice and Morse have pauses, so `other` must recur rather than persist.
+  const isOtherRecurring =
+    observations.slice(0, ENTRY_FRAME_COUNT).includes('other') &&
+    observations.slice(-ENTRY_FRAME_COUNT).includes('other');
+  if (isOtherRecurring) {
+    return 'other';
+  }
+  return latest === 'noise' || current === 'nothing' ? 'noise' : current;
 }
 
 export function createSignalClassifier() {
+  const observations = new Array<SignalKind>(HISTORY_FRAME_COUNT).fill(
+    'nothing',
+  );
   let current: SignalKind = 'nothing';
-  let votes: Partial<Record<SignalKind, number>> = {};
-  let paperHz = 0;
-  let blankFrameCount = 0;
+  let backgroundHz = 0;
+  let unstructuredFrameCount = 0;
 
-  return (evidence: SignalEvidence): SignalKind => {
-    let observed = classifyFrame(evidence);
-    const { modeHz, steadyModeCount } = evidence.lines.profile;
-    if (observed === 'picture') {
-      blankFrameCount = 0;
-      if (evidence.lines.modeColor === 'white') {
-        paperHz = modeHz;
-      }
-    } else if (
-      current === 'picture' &&
-      !evidence.comb &&
-      Math.abs(modeHz - paperHz) < 12 &&
-      steadyModeCount >= 8 &&
-      ++blankFrameCount < 600
-    ) {
-      observed = 'picture';
+  /** Resolves a frame without detail by the background level seen before it. */
+  function applyContext(
+    observed: SignalKind,
+    { lines }: SignalEvidence,
+  ): SignalKind {
+    const { modeHz, steadyModeCount, shiftedDownCount } = lines.profile;
+    if (steadyModeCount < MIN_BACKGROUND_POINT_COUNT) {
+      return observed;
     }
-    if (current === 'nothing' && observed !== 'nothing') {
-      current = 'noise';
-    }
-    const voteCount = (votes[observed] ?? 0) + 1;
-    votes[observed] = voteCount;
+    const isSameBackground =
+      Math.abs(modeHz - backgroundHz) <= LEVEL_TOLERANCE_HZ;
     if (
-      observed === current ||
-      voteCount >= getSwitchFrameCount(current, observed)
+      current === 'picture' &&
+      isSameBackground &&
+      unstructuredFrameCount < MAX_BLANK_FRAME_COUNT
     ) {
-      current = observed;
-      votes = {};
+      return 'picture';
     }
+    if (
+      current === 'phasing' &&
+      isFaxShift(modeHz - backgroundHz) &&
+      shiftedDownCount <= MAX_MARGIN_POINT_COUNT
+    ) {
+      return 'picture';
+    }
+    if (
+      current === 'phasing' &&
+      isSameBackground &&
+      unstructuredFrameCount < MAX_PULSELESS_FRAME_COUNT
+    ) {
+      return lines.kind ?? 'phasing';
+    }
+    return observed;
+  }
+
+  return (
+    evidence: SignalEvidence,
+    activity: Activity,
+    isSteadyTone: boolean,
+  ): SignalKind => {
+    const observed = classifyFrame(evidence, activity, isSteadyTone);
+    unstructuredFrameCount =
+      observed === current ? 0 : unstructuredFrameCount + 1;
+    appendToHistory(
+      observations,
+      evidence.comb ? observed : applyContext(observed, evidence),
+      HISTORY_FRAME_COUNT,
+    );
+    const next = debounceKind(current, observations);
+    if (
+      next !== current ||
+      (evidence.lines.modeColor &&
+        observations[HISTORY_FRAME_COUNT - 1] === current)
+    ) {
+      backgroundHz = evidence.lines.profile.modeHz;
+    }
+    current = next;
     return current;
   };
 }

@@ -1,51 +1,121 @@
 'worklet';
 
+import { clamp } from '@utils/Numbers';
+import { appendToHistory, getQuantile } from '@utils/Series';
+import { computeMedian } from '@utils/Statistics';
+
 import { convertPowerToDb } from './Decibels';
 import { type FrequencyTrack, POINTS_PER_LINE } from './FrequencyTrack';
-import { BIN_HZ, getBandPower, getNearestBin, sumBins } from './PowerSpectrum';
-import { appendToHistory, getMedian, getQuantile } from './Series';
+import { BIN_HZ, getNearestBin, sumBins } from './PowerSpectrum';
+import type { SignalEvidence } from './SignalEvidence';
+import { sumPowers } from './SpectralPeaks';
 
 const NOISE_BANDWIDTH_HZ = 2500;
+/** Beyond these, estimator noise and window leakage dominate. */
+const MIN_SNR_DB = -10;
+const MAX_SNR_DB = 40;
+const MEDIAN_FRAME_COUNT = 15;
 
+const TEMPORAL_POINT_COUNT = 3 * POINTS_PER_LINE;
+/** Even dense text leaves this fraction of the track points free of sidebands. */
+const MIN_QUIET_FRACTION = 0.06;
+/** A point over this multiple of the mean of the lower ones holds sidebands. */
+const MAX_QUIET_RATIO = 1.8;
+/** For noise alone, the truncated mean is this fraction of the true mean. */
+const TRUNCATED_MEAN_BIAS = 0.83;
+
+/** Any receiver filter that passes a fax also passes this band. */
+const FLOOR_MIN_HZ = 1250;
+const FLOOR_MAX_HZ = 2500;
+const FLOOR_BAND_BIN_COUNT = 6;
+const FLOOR_QUANTILE = 0.25;
+/** For noise alone, that quantile is this fraction of the mean. */
+const FLOOR_QUANTILE_BIAS = 0.88;
+
+/** A fax at any reported offset; below this, only peaks count, to exclude rumble. */
+const SIGNAL_MIN_HZ = 750;
+const SIGNAL_MAX_HZ = 3050;
+const SIGNAL_BAND_BIN_COUNT = 33;
+
+function sumBands(
+  powers: Float32Array,
+  minHz: number,
+  maxHz: number,
+  bandBinCount: number,
+): number[] {
+  const endBin = getNearestBin(maxHz);
+  const bandPowers: number[] = [];
+  for (let bin = getNearestBin(minHz); bin < endBin; bin += bandBinCount) {
+    bandPowers.push(sumBins(powers, bin, bin + bandBinCount));
+  }
+  return bandPowers;
+}
+
+/** Measures the noise density between a picture's edges, where it has no sidebands. */
 function measureTemporalFloor(track: FrequencyTrack): number {
-  const densities = track.residualDensities.slice(-3 * POINTS_PER_LINE);
-  const sorted = new Float64Array(densities).sort();
+  const sorted = new Float64Array(
+    track.residualDensities.slice(-TEMPORAL_POINT_COUNT),
+  ).sort();
+  const minCount = MIN_QUIET_FRACTION * sorted.length;
   let sum = 0;
   let count = 0;
   while (
-    count < sorted.length &&
-    (count < 0.06 * sorted.length || sorted[count] * count < 1.8 * sum)
+    count < minCount ||
+    (count < sorted.length && sorted[count] < (MAX_QUIET_RATIO * sum) / count)
   ) {
     sum += sorted[count++];
   }
-  return sum / count / 0.75;
+  return sum / count / TRUNCATED_MEAN_BIAS;
 }
 
+/** Measures the noise density between the components of a tone or a comb. */
 function measureSpectralFloor(powers: Float32Array): number {
-  const bandPowers: number[] = [];
-  for (let bin = getNearestBin(1250); bin < getNearestBin(2500); bin += 8) {
-    bandPowers.push(sumBins(powers, bin, bin + 8));
-  }
-  return getQuantile(bandPowers, 0.25) / (8 * BIN_HZ) / 0.85;
+  const bandPowers = sumBands(
+    powers,
+    FLOOR_MIN_HZ,
+    FLOOR_MAX_HZ,
+    FLOOR_BAND_BIN_COUNT,
+  );
+  return (
+    getQuantile(bandPowers, FLOOR_QUANTILE) /
+    FLOOR_QUANTILE_BIAS /
+    (FLOOR_BAND_BIN_COUNT * BIN_HZ)
+  );
 }
 
-export function createSnrEstimator() {
+/** Subtracts the noise band by band, as the receiver's filter may remove some bands. */
+function measureSignalPower(
+  { powers, peaks }: SignalEvidence,
+  noiseDensity: number,
+): number {
+  const bandNoisePower = noiseDensity * SIGNAL_BAND_BIN_COUNT * BIN_HZ;
+  return sumBands(
+    powers,
+    SIGNAL_MIN_HZ,
+    SIGNAL_MAX_HZ,
+    SIGNAL_BAND_BIN_COUNT,
+  ).reduce(
+    (sum, bandPower) => sum + Math.max(0, bandPower - bandNoisePower),
+    sumPowers(peaks.filter(peak => peak.frequencyHz < SIGNAL_MIN_HZ)),
+  );
+}
+
+export function createSnrEstimator(): (
+  evidence: SignalEvidence,
+  track: FrequencyTrack,
+) => number {
   const historyDb: number[] = [];
-  return (powers: Float32Array, track: FrequencyTrack): number => {
-    const density = Math.min(
+
+  return (evidence, track) => {
+    // The signal can only raise either floor, so the lower one is the noise.
+    const noiseDensity = Math.min(
       measureTemporalFloor(track),
-      measureSpectralFloor(powers),
+      measureSpectralFloor(evidence.powers),
     );
-    const signalPower = Math.max(
-      getBandPower(powers, 750, 3050) - density * 2100,
-      250 * density,
-    );
-    appendToHistory(
-      historyDb,
-      convertPowerToDb(signalPower) -
-        convertPowerToDb(density * NOISE_BANDWIDTH_HZ),
-      11,
-    );
-    return getMedian(historyDb);
+    const snrDb =
+      convertPowerToDb(measureSignalPower(evidence, noiseDensity)) -
+      convertPowerToDb(noiseDensity * NOISE_BANDWIDTH_HZ);
+    appendToHistory(historyDb, snrDb, MEDIAN_FRAME_COUNT);
+    return clamp(computeMedian(historyDb), MIN_SNR_DB, MAX_SNR_DB);
   };
 }

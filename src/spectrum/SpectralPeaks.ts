@@ -1,5 +1,7 @@
 'worklet';
 
+import { clamp } from '@utils/Numbers';
+
 import { MIN_POWER } from './Decibels';
 import {
   BIN_HZ,
@@ -15,8 +17,8 @@ const BAND_BIN_COUNT = 8;
 const FLOOR_BAND_COUNT = 3;
 /** With the floor bands at each end, peaks are found from 260 to 3030 Hz. */
 const BAND_COUNT = 55;
-/** 7 dB, which noise averaged over a fax line rarely reaches. */
-const MIN_PROMINENCE = 5;
+/** 6 dB, which noise averaged over a fax line rarely reaches. */
+const MIN_PROMINENCE = 4;
 
 export interface SpectralPeak {
   frequencyHz: number;
@@ -25,18 +27,24 @@ export interface SpectralPeak {
   prominence: number;
 }
 
+export function sumPowers(peaks: { power: number }[]): number {
+  return peaks.reduce((sum, peak) => sum + peak.power, 0);
+}
+
+function getMedianOfThree(values: number[], startIndex: number): number {
+  const first = values[startIndex];
+  const second = values[startIndex + 1];
+  return clamp(
+    values[startIndex + 2],
+    Math.min(first, second),
+    Math.max(first, second),
+  );
+}
+
 /** Takes the higher side, so that a slope or a passband edge is not a peak. */
 function getFloorPower(bandPowers: number[], band: number): number {
-  const lowerFloor = Math.min(
-    bandPowers[band - 3],
-    bandPowers[band - 2],
-    bandPowers[band - 1],
-  );
-  const upperFloor = Math.min(
-    bandPowers[band + 1],
-    bandPowers[band + 2],
-    bandPowers[band + 3],
-  );
+  const lowerFloor = getMedianOfThree(bandPowers, band - FLOOR_BAND_COUNT);
+  const upperFloor = getMedianOfThree(bandPowers, band + 1);
   return Math.max(lowerFloor, upperFloor, MIN_POWER) / BAND_BIN_COUNT;
 }
 

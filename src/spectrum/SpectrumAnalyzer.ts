@@ -4,26 +4,24 @@ import type { SignalKind, SpectrumFrame } from '@appTypes/Spectrum';
 import type { BasebandBlock } from '@decoder/Baseband';
 import { PIXEL_RATE_HZ } from '@utils/FaxFormat';
 
-import { convertPowerToDb } from './Decibels';
 import { createFrequencyTracker } from './FrequencyTrack';
 import { createLevelMeter } from './LevelMeter';
 import { analyzeLineStructure } from './LineStructure';
 import { createOffsetEstimator } from './OffsetEstimator';
 import { createPeakTracker } from './PeakTracker';
-import {
-  createSpectrumAverager,
-  getBandPower,
-  SPECTRUM_SIZE,
-} from './PowerSpectrum';
+import { createSpectrumAverager, SPECTRUM_SIZE } from './PowerSpectrum';
 import { createShortTimeFourier } from './ShortTimeFourier';
 import { createSignalClassifier } from './SignalClassifier';
+import { detectActivity } from './SignalEvidence';
 import { createSnrEstimator } from './SnrEstimator';
 import { findSpectralPeaks } from './SpectralPeaks';
+import { createSteadyToneDetector } from './SteadyTone';
 import { findToneComb } from './ToneComb';
 import { computeTrace } from './Trace';
-import { FRAME_RATE_HZ, TRACE_MAX_HZ, TRACE_MIN_HZ } from './TraceFormat';
+import { FRAME_RATE_HZ } from './TraceFormat';
 
-const SILENCE_DBFS = -80;
+/** 3.5 s: enough to recognize a picture at 0 dB SNR, and soon forgotten. */
+const TRACK_LINE_COUNT = 7;
 
 export interface SpectrumAnalyzer {
   /** Measures the level and clipping of a raw microphone buffer. */
@@ -32,36 +30,50 @@ export interface SpectrumAnalyzer {
   processBlock(block: BasebandBlock): SpectrumFrame | null;
 }
 
+function isSignalPresent(signal: SignalKind): boolean {
+  return signal !== 'nothing' && signal !== 'noise';
+}
+
 export function createSpectrumAnalyzer(): SpectrumAnalyzer {
   const levelMeter = createLevelMeter();
   const frequencyTracker = createFrequencyTracker();
   const averageSpectrum = createSpectrumAverager();
   const trackPeak = createPeakTracker();
+  const detectSteadyTone = createSteadyToneDetector();
   const classifySignal = createSignalClassifier();
   const estimateOffset = createOffsetEstimator();
   const estimateSnr = createSnrEstimator();
-  const frames: SpectrumFrame[] = [];
+  const pendingFrames: SpectrumFrame[] = [];
   let frameCount = 0;
   let signal: SignalKind = 'nothing';
 
   function createFrame(periodogram: Float32Array): SpectrumFrame {
     const powers = averageSpectrum(periodogram);
     const peaks = findSpectralPeaks(powers);
-    const peak = trackPeak(peaks, periodogram);
-    const comb = findToneComb(powers, peaks);
-    const track = frequencyTracker.getTrack(comb ? 1 : 7);
-    const lines = analyzeLineStructure(track, signal === 'picture');
-    const isSilent =
-      convertPowerToDb(getBandPower(powers, TRACE_MIN_HZ, TRACE_MAX_HZ + 450)) <
-      SILENCE_DBFS;
-    const snrDb = estimateSnr(powers, track);
-    signal = classifySignal({ isSilent, peak, comb, lines });
+    const comb = findToneComb(peaks);
+    // Start and stop tones repeat at the line rate too, and would pass for a picture.
+    const track = frequencyTracker.trimTrack(
+      comb?.kind === signal ? 1 : TRACK_LINE_COUNT,
+    );
+    const lines = analyzeLineStructure(track, peaks, signal === 'picture');
+    const evidence = { powers, peaks, comb, lines };
+    const activity = detectActivity(evidence);
+    const peakHz = trackPeak(
+      evidence,
+      activity === 'signal' || isSignalPresent(signal),
+    );
+    const snrDb = estimateSnr(evidence, track);
+    signal = classifySignal(
+      evidence,
+      activity,
+      detectSteadyTone(periodogram, peakHz),
+    );
     return {
       seconds: ++frameCount / FRAME_RATE_HZ,
       traceDb: computeTrace(powers),
-      peakHz: peak && !isSilent ? peak.frequencyHz : null,
-      offsetHz: estimateOffset(signal, comb, lines),
-      snrDb: signal === 'nothing' || signal === 'noise' ? null : snrDb,
+      peakHz,
+      offsetHz: estimateOffset(evidence, signal),
+      snrDb: isSignalPresent(signal) ? snrDb : null,
       signal,
       ...levelMeter.readLevel(),
     };
@@ -70,7 +82,7 @@ export function createSpectrumAnalyzer(): SpectrumAnalyzer {
   const transformBlock = createShortTimeFourier(
     SPECTRUM_SIZE,
     PIXEL_RATE_HZ / FRAME_RATE_HZ,
-    ({ powers }) => frames.push(createFrame(powers)),
+    ({ powers }) => pendingFrames.push(createFrame(powers.slice())),
   );
 
   return {
@@ -78,7 +90,7 @@ export function createSpectrumAnalyzer(): SpectrumAnalyzer {
     processBlock(block) {
       frequencyTracker.processBlock(block);
       transformBlock(block);
-      return frames.pop() ?? null;
+      return pendingFrames.pop() ?? null;
     },
   };
 }
