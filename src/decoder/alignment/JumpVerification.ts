@@ -44,7 +44,7 @@ const ACCEPTANCE_THRESHOLDS = [
 const MIN_LINE_CORRELATION_GAIN = 0.2;
 
 /** Slant and fading move a profile by less than this. */
-const MAX_DRIFT_PIXELS = 12;
+export const MAX_DRIFT_PIXELS = 12;
 /** One stroke that ends where another begins is not a jump. */
 const MIN_OTHER_STROKES_SCORE_FRACTION = 0.15;
 

@@ -4,7 +4,7 @@ import type { AlignmentSegment } from '@appTypes/FaxImage';
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 
 import { createJumpDetector } from './JumpDetector';
-import type { Jump } from './JumpVerification';
+import { MAX_DRIFT_PIXELS, type Jump } from './JumpVerification';
 import { createSlantEstimator } from './SlantEstimator';
 import { isSignificantChange } from './SlopeConsensus';
 import type { SlopeSearch } from './SlopeSearch';
@@ -21,6 +21,19 @@ const ESTIMATE_INTERVAL_CHART_FRACTION = 1 / 8;
 export interface LineAligner {
   /** Returns the chart's whole alignment if this line changed it. */
   addLine(pixels: Uint8Array): AlignmentSegment[] | null;
+  /**
+   * Returns the pixels to add to the line clock before the next line is sampled.
+   * A circular shift takes the start of a line from the line below, so only
+   * moving the clock removes a jump without leaving a one-line step.
+   */
+  takeClockShift(): number;
+}
+
+/** Lost samples move the picture left, even by more than half a line. */
+function unwrapShift(shiftPixels: number): number {
+  return shiftPixels > MAX_DRIFT_PIXELS
+    ? shiftPixels - LINE_WIDTH_PIXELS
+    : shiftPixels;
 }
 
 function buildAlignment(slope: number, jumps: Jump[]): AlignmentSegment[] {
@@ -50,12 +63,13 @@ export function createLineAligner(isRateMeasured: boolean): LineAligner {
   const jumps: Jump[] = [];
   let search: SlopeSearch | null = null;
   let alignment: AlignmentSegment[] = [];
+  let reportedAlignment = alignment;
+  let pendingShiftPixels = 0;
   let slope = 0;
   let lineCount = 0;
   let nextEstimateLineCount = MIN_ESTIMATE_INTERVAL_LINES;
 
-  /** Returns whether `slope` changed. */
-  function updateSlope(): boolean {
+  function updateSlope(): void {
     if (search === null && lineCount >= nextEstimateLineCount) {
       search = slantEstimator.startSearch();
       nextEstimateLineCount += Math.max(
@@ -64,16 +78,22 @@ export function createLineAligner(isRateMeasured: boolean): LineAligner {
       );
     }
     if (search === null || search.runStep()) {
-      return false;
+      return;
     }
     const estimate = search.getEstimate();
     search = null;
     if (estimate === null || !isSignificantChange(slope, estimate)) {
-      return false;
+      return;
     }
     slope = isSignificantChange(0, estimate) ? estimate.slope : 0;
     jumpDetector.restartScan();
-    return true;
+    alignment = buildAlignment(slope, jumps);
+  }
+
+  function addJump(jump: Jump): void {
+    slantEstimator.addJump(jump.firstLine, jump.shiftPixels);
+    jumps.push(jump);
+    alignment = buildAlignment(slope, jumps);
   }
 
   return {
@@ -82,15 +102,21 @@ export function createLineAligner(isRateMeasured: boolean): LineAligner {
       slantEstimator.addLine(pixels);
       const jump = jumpDetector.addLine(pixels, alignment);
       if (jump) {
-        slantEstimator.addJump(jump.firstLine, jump.shiftPixels);
-        jumps.push(jump);
+        addJump(jump);
+        pendingShiftPixels += unwrapShift(jump.shiftPixels);
       }
-      const hasSlopeChanged = updateSlope();
-      if (!hasSlopeChanged && !jump) {
-        return null;
+      updateSlope();
+      const hasChanged = alignment !== reportedAlignment;
+      reportedAlignment = alignment;
+      return hasChanged ? alignment : null;
+    },
+    takeClockShift() {
+      const shiftPixels = pendingShiftPixels;
+      if (shiftPixels !== 0) {
+        addJump({ firstLine: lineCount, shiftPixels: -shiftPixels });
+        pendingShiftPixels = 0;
       }
-      alignment = buildAlignment(slope, jumps);
-      return alignment;
+      return shiftPixels;
     },
   };
 }
