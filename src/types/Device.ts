@@ -34,6 +34,7 @@ export interface MicrophonePermission {
 export interface FileEntry {
   name: string;
   sizeBytes: number;
+  modifiedAt: Date;
 }
 
 /** The flat directory that holds chart files. */
