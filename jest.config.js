@@ -13,6 +13,7 @@ module.exports = {
     {
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: [
         '<rootDir>/__tests__/{app,components,device}/**/*.test.{ts,tsx}',
@@ -22,6 +23,7 @@ module.exports = {
       ],
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
+        '@shopify/react-native-skia/jestSetup.js',
         './test/seedPropertyTests.ts',
       ],
       setupFilesAfterEnv: ['./jest.setup.ts'],
