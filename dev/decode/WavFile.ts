@@ -12,6 +12,13 @@ function getEnergy(samples: Float32Array): number {
   return samples.reduce((sum, sample) => sum + sample * sample, 0);
 }
 
+/** Mixing instead could cancel channels of opposite polarity. */
+export function selectLoudestChannel(channels: Float32Array[]): Float32Array {
+  return channels.reduce((loudest, channel) =>
+    getEnergy(channel) > getEnergy(loudest) ? channel : loudest,
+  );
+}
+
 export function parseWav(bytes: Uint8Array): Recording {
   const { channelData, sampleRate } = decodeWav(bytes);
   if (channelData.length === 0) {
@@ -27,8 +34,8 @@ export function parseWav(bytes: Uint8Array): Recording {
       `Expected a sample rate of ${MIN_SAMPLE_RATE_HZ} to ${MAX_SAMPLE_RATE_HZ} Hz, got ${sampleRate} Hz`,
     );
   }
-  // Mixing could cancel channels of opposite polarity, so take the louder one.
-  const [left, right] = channelData;
-  const samples = right && getEnergy(right) > getEnergy(left) ? right : left;
-  return { samples, sampleRateHz: sampleRate };
+  return {
+    samples: selectLoudestChannel(channelData),
+    sampleRateHz: sampleRate,
+  };
 }

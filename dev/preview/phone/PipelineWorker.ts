@@ -1,0 +1,5 @@
+import { createPipeline } from '@decoder/Pipeline';
+
+const runPipeline = createPipeline();
+
+addEventListener('message', ({ data }) => postMessage(runPipeline(data)));
