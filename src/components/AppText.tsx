@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { TONES, type Tone } from '@utils/Theme';
 
 /** Text in instruments and toolbars shares the screen with the chart. */
-export const COMPACT_FONT_SCALE = 1.25;
+const COMPACT_FONT_SCALE = 1.25;
 const MAX_FONT_SCALE = 2;
 
 interface AppTextProps extends TextProps {

@@ -28,12 +28,12 @@ export default function ThresholdSlider({
       <ValueSlider
         label="Threshold"
         value={draft ?? threshold}
-        maximumValue={MAX_GRAY_LEVEL}
-        onValueChange={value => {
+        max={MAX_GRAY_LEVEL}
+        onChange={value => {
           setDraft(value);
           onPreview?.(value);
         }}
-        onSlidingComplete={value => onCommit(value).then(() => setDraft(null))}
+        onCommit={value => onCommit(value).then(() => setDraft(null))}
       />
       <AppText variant="label" isCompact style={styles.value}>
         {draft ?? threshold}

@@ -1,50 +1,122 @@
-import Slider, { type SliderProps } from '@react-native-community/slider';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 
-import { COLORS, MIN_TARGET_SIZE, TONES } from '@utils/Theme';
+import { clamp } from '@utils/Numbers';
+import { COLORS, MIN_TARGET_SIZE, RADIUS, TONES } from '@utils/Theme';
 
-interface ValueSliderProps extends Pick<
-  SliderProps,
-  | 'minimumValue'
-  | 'maximumValue'
-  | 'step'
-  | 'onValueChange'
-  | 'onSlidingComplete'
-> {
+import { useLayoutSize } from './hooks/useLayoutSize';
+import { SIDEWAYS_DRAG } from './Gestures';
+
+const THUMB_SIZE = 26;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ValueSliderProps {
   label: string;
   value: number;
+  min?: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+  /** Called after the last `onChange` of a drag, tap or screen reader step. */
+  onCommit?: (value: number) => void;
 }
 
 export default function ValueSlider({
   label,
   value,
+  min = 0,
+  max,
   step = 1,
-  onSlidingComplete,
-  ...props
+  onChange,
+  onCommit,
 }: ValueSliderProps) {
-  // Writing `value` back during a drag makes the native thumb stutter.
-  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
+  const [size, handleLayout] = useLayoutSize();
+
+  function getValueAt(x: number): number {
+    if (!size) {
+      return value;
+    }
+    const share = clamp((x - THUMB_SIZE / 2) / (size.width - THUMB_SIZE), 0, 1);
+    return min + Math.round((share * (max - min)) / step) * step;
+  }
+
+  function commitValue(newValue: number) {
+    onChange(newValue);
+    onCommit?.(newValue);
+  }
+
+  const gesture = useCompetingGestures(
+    usePanGesture({
+      ...SIDEWAYS_DRAG,
+      disableReanimated: true,
+      onUpdate: event => onChange(getValueAt(event.x)),
+      onDeactivate: event => commitValue(getValueAt(event.x)),
+    }),
+    useTapGesture({
+      disableReanimated: true,
+      onActivate: event => commitValue(getValueAt(event.x)),
+    }),
+  );
+
+  const position = `${(100 * (value - min)) / (max - min)}%` as const;
   return (
-    <Slider
-      aria-label={label}
-      value={dragStartValue ?? value}
-      step={step}
-      tapToSeek
-      minimumTrackTintColor={TONES.accent}
-      maximumTrackTintColor={COLORS.LINE.STRONG}
-      thumbTintColor={TONES.primary}
-      onSlidingStart={() => setDragStartValue(value)}
-      onSlidingComplete={finalValue => {
-        setDragStartValue(null);
-        onSlidingComplete?.(finalValue);
-      }}
-      style={styles.slider}
-      {...props}
-    />
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuetext={String(value)}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          commitValue(
+            clamp(
+              value + (actionName === 'increment' ? step : -step),
+              min,
+              max,
+            ),
+          )
+        }
+        onLayout={handleLayout}
+        style={styles.slider}
+      >
+        <View style={styles.track}>
+          <View style={[styles.fill, { width: position }]} />
+          <View style={[styles.thumb, { left: position }]} />
+        </View>
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, height: MIN_TARGET_SIZE },
+  slider: {
+    flex: 1,
+    height: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: THUMB_SIZE / 2,
+  },
+  track: {
+    height: 4,
+    justifyContent: 'center',
+    borderRadius: RADIUS.PILL,
+    backgroundColor: COLORS.LINE.STRONG,
+  },
+  fill: {
+    height: '100%',
+    borderRadius: RADIUS.PILL,
+    backgroundColor: TONES.accent,
+  },
+  thumb: {
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
+    borderRadius: RADIUS.PILL,
+    backgroundColor: TONES.primary,
+  },
 });

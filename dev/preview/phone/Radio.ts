@@ -11,7 +11,7 @@ import type { WorkerRunner } from './WorkerRunner';
 const BUFFER_MS = 100;
 const TICK_MS = 25;
 /** Playback slows down rather than queue more than this for the pipeline. */
-const MAX_PENDING_BUFFER_COUNT = 30;
+const MAX_PENDING_BUFFER_COUNT = 100;
 
 export interface RadioSettings {
   /** Applies during a reception; otherwise playback is in real time. */

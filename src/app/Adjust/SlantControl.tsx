@@ -47,13 +47,13 @@ export default function SlantControl({ slantPerKLines }: SlantControlProps) {
       </AppText>
       <ValueSlider
         label="Slant, in pixels per 1000 lines"
-        value={slant - center}
-        minimumValue={-SLIDER_RANGE}
-        maximumValue={SLIDER_RANGE}
+        value={slant}
+        min={center - SLIDER_RANGE}
+        max={center + SLIDER_RANGE}
         step={SLIDER_STEP}
-        onValueChange={offset => {
+        onChange={value => {
           setHeldCenter(center);
-          setSlant(center + offset);
+          setSlant(value);
         }}
       />
       <AppText variant="axis" tone="quiet" isCompact>

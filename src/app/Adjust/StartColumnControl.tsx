@@ -29,8 +29,8 @@ export default function StartColumnControl({
       <ValueSlider
         label="Start column"
         value={column}
-        maximumValue={LINE_WIDTH_PIXELS - 1}
-        onValueChange={value => startColumn.set(value)}
+        max={LINE_WIDTH_PIXELS - 1}
+        onChange={value => startColumn.set(value)}
       />
     </CorrectionCard>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
+import { SIDEWAYS_DRAG } from '@components/Gestures';
 import { useLayoutSize } from '@components/hooks/useLayoutSize';
 import { layout } from '@components/Layout';
 import SpectrumTrace from '@components/Spectrum/SpectrumTrace';
@@ -10,9 +11,6 @@ import { clamp } from '@utils/Numbers';
 
 import Cursor from './Cursor';
 import Waterfall from './Waterfall';
-
-/** A drag must be this far sideways to win over the screen's scrolling. */
-const DRAG_THRESHOLD = 6;
 
 interface SpectrumCardProps {
   plotHeight: number;
@@ -29,8 +27,8 @@ export default function SpectrumCard({ plotHeight }: SpectrumCardProps) {
     }
   }
   const gesture = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    ...SIDEWAYS_DRAG,
+    disableReanimated: true,
     onBegin: event => moveCursor(event),
     onUpdate: event => moveCursor(event),
     onFinalize: () => setCursorIndex(null),

@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLandscape } from '@components/hooks/useIsLandscape';
 import { useMicrophoneWhileFocused } from '@components/hooks/useMicrophoneWhileFocused';
@@ -12,14 +13,17 @@ import ReadingsCard from './ReadingsCard';
 import SpectrumCard from './SpectrumCard';
 
 /** The height that is not available to the trace and the waterfall. */
-const RESERVED_HEIGHT = { portrait: 530, landscape: 140 };
+const RESERVED_HEIGHT = { portrait: 430, landscape: 140 };
 const MIN_PLOT_HEIGHT = 104;
 
 export default function TuningScreen() {
   useMicrophoneWhileFocused();
   const isLandscape = useIsLandscape();
+  const insets = useSafeAreaInsets();
   const spareHeight =
     useWindowDimensions().height -
+    insets.top -
+    insets.bottom -
     RESERVED_HEIGHT[isLandscape ? 'landscape' : 'portrait'];
   const plotHeight = Math.max(MIN_PLOT_HEIGHT, Math.floor(spareHeight / 2));
   const spectrumCard = <SpectrumCard plotHeight={plotHeight} />;
