@@ -8,6 +8,7 @@ import { createAudioSource } from '@device/AudioSource';
 import { openDatabase } from '@device/Database';
 import { fileStore } from '@device/FileStore';
 import { microphonePermission } from '@device/MicrophonePermission';
+import { createNotificationScheduler } from '@device/NotificationScheduler';
 import { createPipelineRunner } from '@device/PipelineRunner';
 import { shareSheet } from '@device/ShareSheet';
 import { wakeLock } from '@device/WakeLock';
@@ -22,6 +23,7 @@ const services = createServices({
   fileStore,
   keyValueStore: createAsyncStorage('offing'),
   microphonePermission,
+  notificationScheduler: createNotificationScheduler(),
   pipelineRunner: createPipelineRunner(),
   shareSheet,
   wakeLock,

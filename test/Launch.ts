@@ -16,6 +16,7 @@ export async function launchServices(
   const services = createServices(device);
   await services.whenReady;
   await services.whenRecovered;
+  await services.whenTimersReconciled;
   return { ...services, device };
 }
 

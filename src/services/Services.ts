@@ -13,6 +13,9 @@ import { MicrophoneService } from './reception/MicrophoneService';
 import { PipelineClient } from './reception/PipelineClient';
 import { ReceptionService } from './reception/ReceptionService';
 import { SettingsService } from './SettingsService';
+import { TimerService } from './timers/TimerService';
+import { TimerTable } from './timers/TimerTable';
+import { TimerTapService } from './timers/TimerTapService';
 import { TuningService } from './tuning/TuningService';
 
 export type Services = ReturnType<typeof createServices>;
@@ -66,6 +69,23 @@ export function createServices(device: Device) {
     .then(() => history.loadFirstPage());
   const whenReady = settings.loadSettings();
 
+  const timers = new TimerService(
+    new TimerTable(database),
+    device.notificationScheduler,
+    foreground,
+  );
+  const timerTaps = new TimerTapService(
+    timers,
+    reception,
+    foreground,
+    device.keyValueStore,
+  );
+  // A tap selects auto mode, which loading the settings would overwrite.
+  device.notificationScheduler.onTap(payload =>
+    whenReady.then(() => timerTaps.handleTap(payload)),
+  );
+  const whenTimersReconciled = timers.reconcileTimers();
+
   return {
     history,
     library,
@@ -74,8 +94,11 @@ export function createServices(device: Device) {
     recorder,
     settings,
     sharing,
+    timers,
+    timerTaps,
     tuning,
     whenReady,
     whenRecovered,
+    whenTimersReconciled,
   };
 }

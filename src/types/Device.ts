@@ -1,4 +1,5 @@
 import type { PipelineCommand, PipelineEvent } from './Pipeline';
+import type { Clock } from './Timer';
 
 export type Unsubscribe = () => void;
 
@@ -78,6 +79,45 @@ export interface AppLifecycle {
   onChange(listener: () => void): Unsubscribe;
 }
 
+export type SchedulerPermission = 'notifications' | 'exactAlarms';
+
+/** Travels with a notification and comes back when it is tapped. */
+export interface NotificationPayload {
+  timerId: string;
+  /** Unique to each scheduling, so that a repeated report of a tap is detectable. */
+  token: string;
+}
+
+export interface TimerNotification {
+  id: string;
+  title: string;
+  body: string;
+  /** Must be in the future. */
+  fireAt: Date;
+  repeat: 'none' | 'daily' | 'weekly';
+  payload: NotificationPayload;
+}
+
+export interface NotificationScheduler {
+  readonly maxPendingCount: number;
+  /** The clock on which a repeating notification keeps its time of day. */
+  readonly repeatClock: Clock;
+  /** Resolves to null when notifications can be delivered on time. */
+  findMissingPermission(): Promise<SchedulerPermission | null>;
+  /** Shows the system prompt, if the system still allows one. */
+  requestNotificationAccess(): Promise<void>;
+  openSystemSettings(permission: SchedulerPermission): Promise<void>;
+  /** Replaces a pending notification that has the same id. */
+  scheduleNotification(notification: TimerNotification): Promise<void>;
+  /** Leaves displayed notifications in place. */
+  cancelPendingExcept(retainedIds: string[]): Promise<void>;
+  dismissDisplayed(timerId: string): Promise<void>;
+  /** Takes one listener. iOS reports deliveries in the foreground only. */
+  onDelivery(listener: () => Promise<void>): void;
+  /** Takes one listener. A tap can be reported again, even in a later launch. */
+  onTap(listener: (payload: NotificationPayload) => Promise<void>): void;
+}
+
 /** Everything that the app needs from the phone; the entry point provides it. */
 export interface Device {
   appLifecycle: AppLifecycle;
@@ -86,6 +126,7 @@ export interface Device {
   fileStore: FileStore;
   keyValueStore: KeyValueStore;
   microphonePermission: MicrophonePermission;
+  notificationScheduler: NotificationScheduler;
   pipelineRunner: PipelineRunner;
   shareSheet: ShareSheet;
   wakeLock: WakeLock;

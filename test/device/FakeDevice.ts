@@ -4,6 +4,7 @@ import type { Device, PipelineRunner } from '@appTypes/Device';
 import { createPipeline } from '@decoder/Pipeline';
 
 import { FakeAudioSource } from './FakeAudioSource';
+import { FakeNotificationScheduler } from './FakeNotificationScheduler';
 import {
   FakeAppLifecycle,
   FakeMicrophonePermission,
@@ -30,6 +31,7 @@ export function createFakeDevice(connection: Connection) {
     fileStore: new MemoryFileStore(),
     keyValueStore: new MemoryKeyValueStore(),
     microphonePermission: new FakeMicrophonePermission(),
+    notificationScheduler: new FakeNotificationScheduler(),
     pipelineRunner: createInlineRunner(),
     shareSheet: new FakeShareSheet(),
     wakeLock: new FakeWakeLock(),
