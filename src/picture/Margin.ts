@@ -1,5 +1,5 @@
-import { getQuantile } from '@decoder/alignment/Statistics';
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
+import { getQuantile } from '@utils/Series';
 import type { SlicedTask } from '@utils/TimeSlicing';
 
 /** Pixels are averaged in square cells to reduce noise; 3 divides 1809. */

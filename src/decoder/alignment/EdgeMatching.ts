@@ -8,7 +8,13 @@ import { POLARITIES, type Edge, type Edges } from './Edges';
 /** Edges closer than this may be the two sides of one drawn line. */
 const MAX_STROKE_WIDTH_PIXELS = 20;
 /** A match's score falls linearly to zero at this distance. */
-export const MATCH_RADIUS_PIXELS = 3;
+const MATCH_RADIUS_PIXELS = 3;
+
+/** Normalized edges from above and below a possible jump. */
+export interface EdgePair {
+  upper: Edges;
+  lower: Edges;
+}
 
 export interface EdgeMatch {
   column: number;
@@ -83,4 +89,16 @@ export function sumScores(matches: EdgeMatch[]): number {
 /** Returns the correlation of two sets of normalized edges at zero shift. */
 export function correlateEdges(upper: Edges, lower: Edges): number {
   return sumScores(matchEdges(upper, lower));
+}
+
+export function matchPair(pair: EdgePair, shiftPixels: number): EdgeMatch[] {
+  return matchEdges(pair.upper, shiftEdges(pair.lower, shiftPixels));
+}
+
+/** Returns the correlation at `shiftPixels` minus that at zero shift. */
+export function getCorrelationGain(pair: EdgePair, shiftPixels: number) {
+  return (
+    sumScores(matchPair(pair, shiftPixels)) -
+    correlateEdges(pair.upper, pair.lower)
+  );
 }

@@ -3,14 +3,8 @@
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 import { wrapSigned, wrapUnsigned } from '@utils/Numbers';
 
+import type { Point } from '../sync/SlopeFit';
 import { POLARITIES, type EdgeRow } from './Edges';
-
-/** Edges of different rows that lie along one straight line. */
-export interface EdgeCluster {
-  lineIndexes: number[];
-  /** Projected onto line 0, and unwrapped so that they can be averaged. */
-  columns: number[];
-}
 
 /** Wide enough for the displacement between two sky paths. */
 const CLUSTER_BIN_OFFSETS = [-2, -1, 0, 1, 2];
@@ -39,57 +33,65 @@ export function countCoincidences(rows: EdgeRow[], slope: number): number {
   return pairCount;
 }
 
-/** Returns the bins with at least `minCount`, fullest first. */
-function findPeakBins(counts: Uint8Array, minCount: number): number[] {
-  const peakBins: number[] = [];
-  for (let bin = counts.length - 1; bin >= 0; bin--) {
-    if (counts[bin] >= minCount) {
-      peakBins.push(bin);
+function projectEdges(
+  rows: EdgeRow[],
+  polarity: number,
+  slope: number,
+): Point[] {
+  return rows.flatMap(row => {
+    const offset = getProjectionOffset(row, slope);
+    return row.edges[polarity].map(edge => ({
+      x: row.lineIndex,
+      y: edge.column + offset,
+    }));
+  });
+}
+
+/** Returns the columns within a pixel of `minCount` points, fullest first. */
+function findDenseColumns(points: Point[], minCount: number): number[] {
+  const width = LINE_WIDTH_PIXELS;
+  const counts = new Uint8Array(width);
+  const denseColumns: number[] = [];
+  for (const { y } of points) {
+    for (let bin = (y | 0) - 1; bin <= y + 1; bin++) {
+      if (++counts[bin % width] === minCount) {
+        denseColumns.push(bin % width);
+      }
     }
   }
-  return peakBins.sort(
+  return denseColumns.sort(
     (first, second) => counts[second] - counts[first] || first - second,
   );
 }
 
-/** Finds the lines of `slope` that pass within a pixel of `minEdgeCount` edges. */
+/**
+ * Groups the edges that lie along lines of `slope`, `minEdgeCount` or more each.
+ * In a point, x is the line index and y the column projected onto line 0.
+ */
 export function clusterEdges(
   rows: EdgeRow[],
   polarity: number,
   slope: number,
   minEdgeCount: number,
-): EdgeCluster[] {
+): Point[][] {
   const width = LINE_WIDTH_PIXELS;
-  const counts = new Uint8Array(width);
-  for (const row of rows) {
-    const offset = getProjectionOffset(row, slope);
-    for (const { column } of row.edges[polarity]) {
-      const bin = (column + offset) | 0;
-      counts[(bin - 1) % width]++;
-      counts[bin % width]++;
-      counts[(bin + 1) % width]++;
-    }
-  }
-
-  const clusters: (EdgeCluster & { center: number })[] = [];
+  const points = projectEdges(rows, polarity, slope);
+  const centers: number[] = [];
   const clusterIndexes = new Int16Array(width).fill(NO_CLUSTER);
-  for (const center of findPeakBins(counts, minEdgeCount)) {
+  for (const center of findDenseColumns(points, minEdgeCount)) {
     const bins = CLUSTER_BIN_OFFSETS.map(bin => (center + bin + width) % width);
     if (bins.every(bin => clusterIndexes[bin] === NO_CLUSTER)) {
-      bins.forEach(bin => (clusterIndexes[bin] = clusters.length));
-      clusters.push({ center, lineIndexes: [], columns: [] });
+      bins.forEach(bin => (clusterIndexes[bin] = centers.length));
+      centers.push(center);
     }
   }
 
-  for (const row of rows) {
-    const offset = getProjectionOffset(row, slope);
-    for (const { column } of row.edges[polarity]) {
-      const clusterIndex = clusterIndexes[((column + offset) | 0) % width];
-      if (clusterIndex !== NO_CLUSTER) {
-        const { center, lineIndexes, columns } = clusters[clusterIndex];
-        lineIndexes.push(row.lineIndex);
-        columns.push(center + wrapSigned(column + offset - center, width));
-      }
+  const clusters = centers.map((): Point[] => []);
+  for (const { x, y } of points) {
+    const index = clusterIndexes[(y | 0) % width];
+    if (index !== NO_CLUSTER) {
+      const center = centers[index];
+      clusters[index].push({ x, y: center + wrapSigned(y - center, width) });
     }
   }
   return clusters;

@@ -1,8 +1,8 @@
 'worklet';
 
-import { correlateEdges, shiftEdges } from './EdgeMatching';
+import { correlateEdges, getCorrelationGain, shiftEdges } from './EdgeMatching';
 import type { Edges } from './Edges';
-import { getCorrelationGain, PROFILE_LINE_COUNT } from './JumpVerification';
+import { PROFILE_LINE_COUNT } from './JumpVerification';
 import {
   getLineEdges,
   getLinePair,

@@ -1,10 +1,12 @@
 'worklet';
 
+import { computeSum } from '@utils/Statistics';
+
 import {
   areSeparateStrokes,
   correlateEdges,
-  matchEdges,
-  shiftEdges,
+  getCorrelationGain,
+  matchPair,
   sumScores,
   type EdgeMatch,
 } from './EdgeMatching';
@@ -12,11 +14,10 @@ import {
   getLineEdges,
   getLinePair,
   getProfilePair,
-  type EdgePair,
   type LineHistory,
 } from './LineHistory';
+import { isShiftConsistent, isShiftSustained } from './ShiftPersistence';
 import { findBestShift } from './ShiftSearch';
-import { getSum } from './Statistics';
 
 /** From `firstLine` on, the picture lies `shiftPixels` further to the right. */
 export interface Jump {
@@ -26,8 +27,6 @@ export interface Jump {
 
 /** Long enough for dashed meridians to outweigh labels and arrows. */
 export const PROFILE_LINE_COUNT = 120;
-/** A shorter profile may hold nothing but one row of text or labels. */
-export const MIN_RELIABLE_PROFILE_LINE_COUNT = 32;
 /** Few enough for an uncorrected slant not to add to the jump's size. */
 const ADJACENT_PROFILE_LINE_COUNT = 4;
 
@@ -40,25 +39,13 @@ const ACCEPTANCE_THRESHOLDS = [
   { gain: 0.45, prominence: 0.2 },
   { gain: 0.8, prominence: 0.12 },
 ];
-/** Where profiles can mislead, the lines alone must gain this much. */
-const MIN_LINE_CORRELATION_GAIN = 0.2;
+/** The gain at which the lines alone confirm a shift. */
+const MIN_CONFIRMING_GAIN = 0.2;
 
 /** Slant and fading move a profile by less than this. */
 export const MAX_DRIFT_PIXELS = 12;
 /** One stroke that ends where another begins is not a jump. */
 const MIN_OTHER_STROKES_SCORE_FRACTION = 0.15;
-
-function matchPair(pair: EdgePair, shiftPixels: number): EdgeMatch[] {
-  return matchEdges(pair.upper, shiftEdges(pair.lower, shiftPixels));
-}
-
-/** Returns the correlation at `shiftPixels` minus that at zero shift. */
-export function getCorrelationGain(pair: EdgePair, shiftPixels: number) {
-  return (
-    sumScores(matchPair(pair, shiftPixels)) -
-    correlateEdges(pair.upper, pair.lower)
-  );
-}
 
 function hasSeparateStrokes(matches: EdgeMatch[]): boolean {
   const strongest = matches.reduce((best, match) =>
@@ -72,25 +59,31 @@ function hasSeparateStrokes(matches: EdgeMatch[]): boolean {
   );
 }
 
-function getMinLineGain(
+/** Refines `shiftPixels`, and assigns the broken line to the side it resembles. */
+function measureJump(
   history: LineHistory,
   lineIndex: number,
   shiftPixels: number,
-): number {
-  if (Math.abs(shiftPixels) <= MAX_DRIFT_PIXELS) {
-    // Two short profiles of a slanted chart match at a small shift.
-    return lineIndex - history.firstLine < MIN_RELIABLE_PROFILE_LINE_COUNT
-      ? Infinity
-      : MIN_LINE_CORRELATION_GAIN;
-  }
-  return history.endLine - lineIndex < MIN_RELIABLE_PROFILE_LINE_COUNT
-    ? MIN_LINE_CORRELATION_GAIN
-    : 0;
-}
-
-function getMeanResidual(matches: EdgeMatch[]): number {
-  const weighted = matches.map(match => match.score * match.residualPixels);
-  return matches.length === 0 ? 0 : getSum(weighted) / sumScores(matches);
+  profileMatches: EdgeMatch[],
+): Jump {
+  const { upper, lower } = getLinePair(history, lineIndex);
+  const broken = getLineEdges(history, lineIndex);
+  const isDisplaced =
+    correlateEdges(broken, lower) >= correlateEdges(broken, upper);
+  const adjacent = getProfilePair(
+    history,
+    lineIndex,
+    ADJACENT_PROFILE_LINE_COUNT,
+  );
+  const matches = [...profileMatches, ...matchPair(adjacent, shiftPixels)];
+  const residualSum = computeSum(
+    matches.map(match => match.score * match.residualPixels),
+  );
+  return {
+    firstLine: isDisplaced ? lineIndex : lineIndex + 1,
+    shiftPixels:
+      shiftPixels + residualSum / (sumScores(matches) + Number.EPSILON),
+  };
 }
 
 /**
@@ -102,8 +95,9 @@ export function verifyJump(
   history: LineHistory,
   lineIndex: number,
 ): Jump | null {
+  const upperLineCount = lineIndex - history.firstLine;
   if (
-    Math.min(lineIndex - history.firstLine, history.endLine - lineIndex) <=
+    Math.min(upperLineCount, history.endLine - lineIndex) <=
     ADJACENT_PROFILE_LINE_COUNT
   ) {
     return null;
@@ -114,28 +108,24 @@ export function verifyJump(
   const profileMatches = matchPair(profiles, shiftPixels);
   const lineGain = getCorrelationGain(lines, shiftPixels);
   const gain = lineGain + getCorrelationGain(profiles, shiftPixels);
+  const doLinesConfirm = lineGain >= MIN_CONFIRMING_GAIN;
+  const candidate = {
+    history,
+    lineIndex,
+    profile: profiles.upper,
+    shiftPixels,
+  };
+  const isConfirmed =
+    Math.abs(shiftPixels) > MAX_DRIFT_PIXELS
+      ? doLinesConfirm || (lineGain >= 0 && isShiftSustained(candidate))
+      : doLinesConfirm && isShiftConsistent(candidate);
   const isJump =
     ACCEPTANCE_THRESHOLDS.some(
       min => gain >= min.gain && prominence >= min.prominence,
     ) &&
-    lineGain >= getMinLineGain(history, lineIndex, shiftPixels) &&
+    isConfirmed &&
     hasSeparateStrokes([...profileMatches, ...matchPair(lines, shiftPixels)]);
-  if (!isJump) {
-    return null;
-  }
-
-  const middle = getLineEdges(history, lineIndex);
-  const isMiddleDisplaced =
-    correlateEdges(middle, lines.lower) >= correlateEdges(middle, lines.upper);
-  const adjacent = getProfilePair(
-    history,
-    lineIndex,
-    ADJACENT_PROFILE_LINE_COUNT,
-  );
-  return {
-    firstLine: isMiddleDisplaced ? lineIndex : lineIndex + 1,
-    shiftPixels:
-      shiftPixels +
-      getMeanResidual([...profileMatches, ...matchPair(adjacent, shiftPixels)]),
-  };
+  return isJump
+    ? measureJump(history, lineIndex, shiftPixels, profileMatches)
+    : null;
 }

@@ -50,16 +50,16 @@ function buildAlignment(slope: number, jumps: Jump[]): AlignmentSegment[] {
     });
 }
 
-/** `isRateMeasured` is true when this chart's phasing gave the line rate. */
-export function createLineAligner(isRateMeasured: boolean): LineAligner {
-  const maxErrorPpm = isRateMeasured
+/** `isPhased` is true when phasing gave the chart's line rate and edge. */
+export function createLineAligner(isPhased: boolean): LineAligner {
+  const maxErrorPpm = isPhased
     ? MAX_MEASURED_ERROR_PPM
     : MAX_UNMEASURED_ERROR_PPM;
   const slantEstimator = createSlantEstimator(
     (maxErrorPpm * LINE_WIDTH_PIXELS) / 1e6,
     BAND_SPACING_LINES,
   );
-  const jumpDetector = createJumpDetector();
+  const jumpDetector = createJumpDetector(isPhased);
   const jumps: Jump[] = [];
   let search: SlopeSearch | null = null;
   let alignment: AlignmentSegment[] = [];
@@ -86,7 +86,8 @@ export function createLineAligner(isRateMeasured: boolean): LineAligner {
       return;
     }
     slope = isSignificantChange(0, estimate) ? estimate.slope : 0;
-    jumpDetector.restartScan();
+    // The uncorrected slant may have hidden a jump.
+    jumpDetector.rescanFrom(0);
     alignment = buildAlignment(slope, jumps);
   }
 
@@ -103,6 +104,7 @@ export function createLineAligner(isRateMeasured: boolean): LineAligner {
       const jump = jumpDetector.addLine(pixels, alignment);
       if (jump) {
         addJump(jump);
+        jumpDetector.rescanFrom(jump.firstLine);
         pendingShiftPixels += unwrapShift(jump.shiftPixels);
       }
       updateSlope();

@@ -2,7 +2,7 @@
 
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 
-import { normalizeEdges } from './EdgeMatching';
+import { normalizeEdges, type EdgePair } from './EdgeMatching';
 import { findEdges, type Edges } from './Edges';
 
 /** The most lines whose sum fits the 16 bits of `columnSums`. */
@@ -19,12 +19,6 @@ export interface LineHistory {
   lineEdges: Edges[];
   /** The sum of each column over all lines before a line, modulo 65536. */
   columnSums: Uint16Array[];
-}
-
-/** Normalized edges from above and below a possible jump. */
-export interface EdgePair {
-  upper: Edges;
-  lower: Edges;
 }
 
 export function createLineHistory(firstLine: number): LineHistory {

@@ -3,8 +3,8 @@
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 import { wrapSigned } from '@utils/Numbers';
 
+import type { EdgePair } from './EdgeMatching';
 import { POLARITIES } from './Edges';
-import type { EdgePair } from './LineHistory';
 
 export interface ShiftPeak {
   shiftPixels: number;

@@ -1,7 +1,8 @@
 'worklet';
 
+import { computeSum } from '@utils/Statistics';
+
 import { areSeparateStrokes } from './EdgeMatching';
-import { getSum } from './Statistics';
 import type { StraightEdge } from './StraightEdges';
 
 export interface SlopeEstimate {
@@ -13,13 +14,15 @@ export interface SlopeEstimate {
 }
 
 /** More rows than the straight part of a typical isobar covers. */
-const MIN_SUPPORT_ROW_COUNT = 12;
+const MIN_SUPPORT_ROW_COUNT = 15;
 /** Edges are parallel if they diverge by less than this over their span. */
 const MAX_DIVERGENCE_PIXELS = 1;
 /** Noise or fading alone does not make an edge diverge by this much. */
 const MIN_CONFLICT_DIVERGENCE_PIXELS = 2.5;
 /** A slope with this fraction of the best support makes the best ambiguous. */
-const AMBIGUOUS_SUPPORT_RATIO = 0.5;
+const AMBIGUOUS_SUPPORT_RATIO = 0.7;
+/** Vertical edges with this fraction of the best support overrule the best. */
+const VERTICAL_SUPPORT_RATIO = 0.5;
 /** Lines move by whole pixels, so a smaller correction only adds a step. */
 const MIN_CORRECTION_PIXELS = 0.7;
 const MIN_CORRECTION_STANDARD_ERRORS = 2;
@@ -30,7 +33,7 @@ function getWeight(edge: StraightEdge): number {
 }
 
 function sumWeights(edges: StraightEdge[]): number {
-  return getSum(edges.map(getWeight));
+  return computeSum(edges.map(getWeight));
 }
 
 function getDivergence(edge: StraightEdge, slope: number): number {
@@ -57,7 +60,7 @@ function getSupport(parallelEdges: StraightEdge[]): number {
   );
   return Math.min(
     strongest.score,
-    getSum(otherStrokes.map(edge => edge.score)),
+    computeSum(otherStrokes.map(edge => edge.score)),
   );
 }
 
@@ -73,7 +76,7 @@ function findBestGroup(edges: StraightEdge[]): StraightEdge[] {
 
 function averageSlopes(parallelEdges: StraightEdge[]): SlopeEstimate {
   const [strongest] = parallelEdges;
-  const weightedSum = getSum(
+  const weightedSum = computeSum(
     parallelEdges.map(edge => getWeight(edge) * edge.slope),
   );
   return {
@@ -95,7 +98,8 @@ export function findSlopeConsensus(
     (first, second) => getWeight(second) - getWeight(first),
   );
   const best = findBestGroup(edges);
-  if (getSupport(best) < MIN_SUPPORT_ROW_COUNT) {
+  const support = getSupport(best);
+  if (support < MIN_SUPPORT_ROW_COUNT) {
     return null;
   }
   const estimate = averageSlopes(best);
@@ -103,12 +107,12 @@ export function findSlopeConsensus(
     edge =>
       getDivergence(edge, estimate.slope) > MIN_CONFLICT_DIVERGENCE_PIXELS,
   );
-  const minSupport = AMBIGUOUS_SUPPORT_RATIO * getSupport(best);
   const vertical = selectParallel(conflicting, 0);
-  if (getSupport(vertical) >= minSupport) {
+  if (getSupport(vertical) >= VERTICAL_SUPPORT_RATIO * support) {
     return averageSlopes(vertical);
   }
-  return getSupport(findBestGroup(conflicting)) >= minSupport ? null : estimate;
+  const secondSupport = getSupport(findBestGroup(conflicting));
+  return secondSupport >= AMBIGUOUS_SUPPORT_RATIO * support ? null : estimate;
 }
 
 export function isSignificantChange(

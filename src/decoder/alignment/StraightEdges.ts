@@ -1,8 +1,10 @@
 'worklet';
 
-import { clusterEdges, type EdgeCluster } from './EdgeProjection';
+import { computeMedian } from '@utils/Statistics';
+
+import { fitCommonSlope, type Point } from '../sync/SlopeFit';
+import { clusterEdges } from './EdgeProjection';
 import { POLARITIES, type EdgeRow } from './Edges';
-import { fitLine } from './Statistics';
 
 /** An edge that follows a straight line down the page. */
 export interface StraightEdge {
@@ -27,24 +29,26 @@ const SUFFICIENT_SPAN_LINES = 300;
 /** A row this far from the fitted line counts half. */
 const HALF_SCORE_RESIDUAL_PIXELS = 0.8;
 
+function getPointSpan(points: Point[]): number {
+  return points[points.length - 1].x - points[0].x;
+}
+
 function fitStraightEdge(
-  { lineIndexes, columns }: EdgeCluster,
+  points: Point[],
   projectionSlope: number,
 ): StraightEdge {
-  const { intercept, slope, slopeStandardError } = fitLine(
-    lineIndexes,
-    columns,
-  );
+  const { slope, standardError } = fitCommonSlope([points]);
+  const intercepts = points.map(({ x, y }) => y - slope * x);
+  const column = computeMedian(intercepts);
   let score = 0;
-  for (let index = 0; index < columns.length; index++) {
-    const residual = columns[index] - intercept - slope * lineIndexes[index];
-    score += 1 / (1 + (residual / HALF_SCORE_RESIDUAL_PIXELS) ** 2);
+  for (const intercept of intercepts) {
+    score += 1 / (1 + ((intercept - column) / HALF_SCORE_RESIDUAL_PIXELS) ** 2);
   }
   return {
-    column: intercept,
+    column,
     slope: projectionSlope + slope,
-    slopeStandardError,
-    spanLines: lineIndexes[lineIndexes.length - 1] - lineIndexes[0],
+    slopeStandardError: standardError,
+    spanLines: getPointSpan(points),
     score,
   };
 }
@@ -58,7 +62,10 @@ export function findStraightEdges(
   rows: EdgeRow[],
   slope: number,
 ): StraightEdge[] {
-  const minRowCount = Math.max(MIN_ROW_COUNT, MIN_ROW_FRACTION * rows.length);
+  const minRowCount = Math.max(
+    MIN_ROW_COUNT,
+    Math.ceil(MIN_ROW_FRACTION * rows.length),
+  );
   const minSpanLines = Math.min(
     MIN_SPAN_FRACTION * getSpanLines(rows),
     SUFFICIENT_SPAN_LINES,
@@ -66,6 +73,6 @@ export function findStraightEdges(
   return POLARITIES.flatMap(polarity =>
     clusterEdges(rows, polarity, slope, minRowCount),
   )
-    .map(cluster => fitStraightEdge(cluster, slope))
-    .filter(edge => edge.spanLines >= minSpanLines);
+    .filter(points => getPointSpan(points) >= minSpanLines)
+    .map(points => fitStraightEdge(points, slope));
 }

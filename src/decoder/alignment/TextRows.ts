@@ -1,0 +1,108 @@
+'worklet';
+
+import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
+import { wrapUnsigned } from '@utils/Numbers';
+
+import { correlateEdges } from './EdgeMatching';
+import type { Edges } from './Edges';
+import { getLineEdges, getProfileEdges, type LineHistory } from './LineHistory';
+
+/** A run of inked lines between blank ones. */
+export interface TextRow {
+  firstLine: number;
+  edges: Edges;
+  /** The first ink after the row's widest gap. */
+  startColumn: number;
+  /** Whether the ink runs off the right edge and continues at the left. */
+  isWrapped: boolean;
+}
+
+/** Long enough for a jump inside the row to have been corrected already. */
+const SEPARATOR_LINE_COUNT = 10;
+const MIN_ROW_LINE_COUNT = 10;
+const MAX_ROW_LINE_COUNT = 64;
+/** Noise on blank paper correlates less than this from line to line. */
+const MIN_INK_CORRELATION = 0.2;
+/** Keeps a full stop and drops residual noise. */
+const MIN_EDGE_WEIGHT_RATIO = 0.025;
+/** Wider than a space between words, narrower than both page margins. */
+const MAX_WORD_GAP_PIXELS = 48;
+
+function isInked(history: LineHistory, lineIndex: number): boolean {
+  return (
+    lineIndex > history.firstLine &&
+    correlateEdges(
+      getLineEdges(history, lineIndex - 1),
+      getLineEdges(history, lineIndex),
+    ) > MIN_INK_CORRELATION
+  );
+}
+
+/** Returns the first line of the inked run that includes `lastLine`. */
+function findRowTop(history: LineHistory, lastLine: number): number {
+  let top = lastLine;
+  for (
+    let lineIndex = lastLine;
+    lineIndex > top - SEPARATOR_LINE_COUNT;
+    lineIndex--
+  ) {
+    if (isInked(history, lineIndex)) {
+      top = lineIndex - 1;
+    }
+  }
+  return top;
+}
+
+function isRowBottom(history: LineHistory, lastLine: number): boolean {
+  for (let lineIndex = history.endLine - 1; lineIndex > lastLine; lineIndex--) {
+    if (isInked(history, lineIndex)) {
+      return false;
+    }
+  }
+  return isInked(history, lastLine);
+}
+
+function getInkColumns(edges: Edges): number[] {
+  const maxWeight = Math.max(...edges.flat().map(edge => edge.weight));
+  return edges
+    .flat()
+    .filter(edge => edge.weight >= MIN_EDGE_WEIGHT_RATIO * maxWeight)
+    .map(edge => edge.column)
+    .sort((first, second) => first - second);
+}
+
+/** Returns the row whose separator the newest line of `history` completes. */
+export function findCompletedTextRow(history: LineHistory): TextRow | null {
+  const endLine = history.endLine - SEPARATOR_LINE_COUNT;
+  if (!isRowBottom(history, endLine - 1)) {
+    return null;
+  }
+  const top = findRowTop(history, endLine - 1);
+  if (
+    endLine - top < MIN_ROW_LINE_COUNT ||
+    endLine - top > MAX_ROW_LINE_COUNT
+  ) {
+    return null;
+  }
+  const edges = getProfileEdges(history, top, endLine);
+  const columns = getInkColumns(edges);
+  if (columns.length === 0) {
+    return null;
+  }
+  const gapsBefore = columns.map((column, index) =>
+    wrapUnsigned(
+      column - columns[wrapUnsigned(index - 1, columns.length)],
+      LINE_WIDTH_PIXELS,
+    ),
+  );
+  const widestGap = Math.max(...gapsBefore);
+  return {
+    // The faint top of a glyph does not count as inked.
+    firstLine: top - SEPARATOR_LINE_COUNT / 2,
+    edges,
+    startColumn: columns[gapsBefore.indexOf(widestGap)],
+    isWrapped:
+      gapsBefore[0] <= MAX_WORD_GAP_PIXELS &&
+      widestGap > 2 * MAX_WORD_GAP_PIXELS,
+  };
+}
