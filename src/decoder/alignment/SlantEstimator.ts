@@ -1,6 +1,7 @@
 'worklet';
 
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
+import { computeSum } from '@utils/Statistics';
 
 import { shiftEdges } from './EdgeMatching';
 import { findEdges, type EdgeRow } from './Edges';
@@ -9,8 +10,12 @@ import { createSlopeVotes } from './SlopeVotes';
 
 /** Averaging more lines would smear an edge at the largest slant. */
 export const BAND_LINE_COUNT = 4;
-/** Bounds the cost of an estimate: every other band is dropped beyond it. */
-const MAX_RETAINED_BAND_COUNT = 80;
+/** Bounds the cost of a search step, and leaves a sparse page more bands. */
+const MAX_RETAINED_EDGE_COUNT = 8000;
+/** Half of this remains for the busiest chart. */
+const MIN_DECIMATED_BAND_COUNT = 80;
+/** Fits the 8-bit histograms of the projection. */
+const MAX_RETAINED_BAND_COUNT = 200;
 
 export interface SlantEstimator {
   addLine(pixels: Uint8Array): void;
@@ -18,6 +23,18 @@ export interface SlantEstimator {
   addJump(firstLine: number, shiftPixels: number): void;
   /** Starts a search over the lines added so far. */
   startSearch(): SlopeSearch;
+}
+
+function needsDecimation(bands: EdgeRow[]): boolean {
+  const edgeCount = computeSum(
+    bands.map(({ edges: [rising, falling] }) => rising.length + falling.length),
+  );
+  return (
+    bands.length >
+    (edgeCount > MAX_RETAINED_EDGE_COUNT
+      ? MIN_DECIMATED_BAND_COUNT
+      : MAX_RETAINED_BAND_COUNT)
+  );
 }
 
 /**
@@ -50,7 +67,7 @@ export function createSlantEstimator(
     if (lineIndex % retainedSpacingLines === 0) {
       bands.push(band);
     }
-    if (bands.length > MAX_RETAINED_BAND_COUNT) {
+    if (needsDecimation(bands)) {
       bands = bands.filter((_band, index) => index % 2 === 0);
       retainedSpacingLines *= 2;
     }
