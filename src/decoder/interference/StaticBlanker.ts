@@ -22,14 +22,14 @@ const REFERENCE_BLOCK_COUNT = 8;
 const REFERENCE_QUANTILE = 0.3;
 
 /** A crash starts above this multiple of the reference power. */
-const START_POWER_RATIO = 3;
+const START_POWER_RATIO = 1.5;
 /**
  * Echo and selective fading can make thin lines much stronger than the paper,
  * but their power stays in the fax band.
  */
 const START_OUT_OF_BAND_FRACTION = 0.15;
 /** Multiples of the noise floor that steady noise rarely reaches. */
-const START_FLOOR_RATIO = 12;
+const START_FLOOR_RATIO = 20;
 const END_FLOOR_RATIO = 4;
 /** A crash's tail below this fraction of the reference power is decodable. */
 const END_POWER_FRACTION = 0.2;
@@ -65,7 +65,11 @@ export function createStaticBlanker(): BasebandStage {
 
   function blankCrashes(real: Float32Array, imaginary: Float32Array): void {
     const referencePower = getQuantile(meanPowers, REFERENCE_QUANTILE);
-    const noiseFloor = getQuantile(noiseFloors, REFERENCE_QUANTILE);
+    // The current floor counts at once, unless a crash fills the window.
+    const noiseFloor = Math.max(
+      getQuantile(noiseFloors, 0.5),
+      Math.min(noiseFloors[noiseFloors.length - 1], referencePower / 2),
+    );
     const startOutOfBand = START_FLOOR_RATIO * noiseFloor;
     const startTotal = START_POWER_RATIO * referencePower + startOutOfBand;
     const endOutOfBand =
@@ -97,7 +101,6 @@ export function createStaticBlanker(): BasebandStage {
       appendToHistory(meanPowers, meanPower, REFERENCE_BLOCK_COUNT);
       blocksSinceCrash++;
       if (dispersion < MIN_DISPERSION) {
-        appendToHistory(noiseFloors, 0, REFERENCE_BLOCK_COUNT);
         isInCrash = false;
         return;
       }

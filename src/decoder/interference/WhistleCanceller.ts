@@ -118,7 +118,11 @@ export function createWhistleCanceller(): BasebandStage {
     processBlock(block, context) {
       whistles.forEach(whistle => cancelWhistle(block, whistle));
       blockIndex++;
+      // The start and stop tones are combs of steady carriers.
+      const isComb =
+        context.signal === 'startTone' || context.signal === 'stopTone';
       if (
+        !isComb &&
         blockIndex % SEARCH_INTERVAL_BLOCK_COUNT === 0 &&
         whistles.length < MAX_WHISTLE_COUNT &&
         measureEnvelope(block).dispersion > MIN_DISPERSION

@@ -32,7 +32,7 @@ const MIN_PHASE_COUNT = 16;
 const MAX_PHASE_COUNT = 20;
 /** Limits one sample's evidence, so that a click or an echo cannot force a line. */
 const MAX_CONCENTRATION = 10;
-const GAIN = 1;
+const GAIN = 0.7;
 
 /** Edge priors under white paper, and under ink, in the line above. */
 const FALL_UNDER_PAPER = 0.008;

@@ -22,6 +22,8 @@ export type SegmentClassifier = (
 ) => Segment[];
 
 const BIN_COUNT = 2 * SEGMENT_SAMPLE_COUNT;
+/** About 560 Hz each side of the center: every gray level, and no rumble. */
+const SEARCH_RADIUS_BINS = 10;
 /** A steady tone holds at least this much of the signal's power... */
 const MIN_SIGNAL_COHERENCE = 0.7;
 /** ...and more of the total power than noise alone is likely to give. */
@@ -30,8 +32,8 @@ const MIN_TOTAL_COHERENCE = 0.27;
 const LEVEL_TOLERANCE_HZ = 70;
 
 function findPeakBin(powers: number[]): number {
-  let peakBin = 1;
-  for (let bin = 2; bin < BIN_COUNT - 1; bin++) {
+  let peakBin = BIN_COUNT / 2 - SEARCH_RADIUS_BINS;
+  for (let bin = peakBin; bin <= BIN_COUNT / 2 + SEARCH_RADIUS_BINS; bin++) {
     if (powers[bin] > powers[peakBin]) {
       peakBin = bin;
     }

@@ -42,9 +42,14 @@ const LOOKAHEAD_SAMPLE_COUNT = LOOKAHEAD_SEGMENT_COUNT * SEGMENT_SAMPLE_COUNT;
 /** Envelope dispersions in white noise at about 22 and 24 dB SNR. */
 const ENGAGE_DISPERSION = 0.015;
 const RELEASE_DISPERSION = 0.01;
-/** About -1 dB SNR; the envelope cannot resolve lower ratios. */
-const MAX_DISPERSION = 0.84;
+/** About -4 dB SNR; the envelope cannot resolve lower ratios. */
+const MAX_DISPERSION = 0.96;
 const DISPERSION_BLOCK_COUNT = 7;
+
+/** The signal's part of the power, for FM in Gaussian noise. */
+function computeSignalFraction(dispersion: number): number {
+  return Math.sqrt(1 - Math.min(dispersion, MAX_DISPERSION));
+}
 
 /** `filterDelaySampleCount` is the delay of `brightness` relative to `tuned`. */
 export function createWeakSignalDetector(
@@ -77,11 +82,15 @@ export function createWeakSignalDetector(
       evidence = createLineChartEvidence();
       return null;
     }
-    const signalFraction = Math.sqrt(1 - Math.min(dispersion, MAX_DISPERSION));
-    addSegments(evidence, classifySegments(tuned, signalFraction));
+    addSegments(
+      evidence,
+      classifySegments(tuned, computeSignalFraction(dispersion)),
+    );
     if (!evidence.isLineChart) {
       return null;
     }
+    // A fade passes within a block or two, so this block's own envelope counts.
+    const signalFraction = computeSignalFraction(envelope.dispersion);
     return {
       blackHz: getMedian(evidence.recentPeaksHz.black),
       whiteHz: getMedian(evidence.recentPeaksHz.white),

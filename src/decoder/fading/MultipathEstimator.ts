@@ -1,0 +1,113 @@
+'worklet';
+
+import type { BasebandBlock } from '../Baseband';
+import { measureEnvelope } from '../Envelope';
+import { createDelayProfile } from './DelayProfile';
+import { computeOtherFraction } from './PathGains';
+import {
+  createPathTracker,
+  getChannel,
+  setDelay,
+  swapReferencePath,
+  trackPaths,
+  type PathTracker,
+} from './PathTracker';
+import { setReceived, setSource, type TaperedFrame } from './TaperedFrame';
+import type { TwoPathChannel } from './TwoPathChannel';
+
+/**
+ * Returns the channel of a frame's `samples` while two paths explain the signal
+ * clearly better than one, and otherwise null.
+ */
+export type MultipathEstimator = (
+  samples: BasebandBlock,
+) => TwoPathChannel | null;
+
+const PROFILE_INTERVAL_FRAME_COUNT = 4;
+const DELAY_INTERVAL_FRAME_COUNT = 2;
+/** A steadier envelope holds no second path above about -20 dB. */
+const MIN_DISPERSION = 0.02;
+/** Noise reaches one of these two limits at a time, never both. */
+const MIN_RIPPLE_FRACTION = 0.03;
+const MIN_POWER_FRACTION = 0.0015;
+/** Another lag must beat the tracked delay by this factor to replace it. */
+const DELAY_RESTART_RATIO = 1.2;
+const DELAY_CAPTURE_SAMPLE_COUNT = 2;
+
+/**
+ * A fit that cannot tell which path arrives first would move lines sideways.
+ * Noise and cabin echo give a mean margin near 0.03, two sky paths 0.15 or more.
+ */
+const ENGAGE_MARGIN = 0.07;
+const RELEASE_MARGIN = 0.03;
+/** A time constant of 14 s bridges blank lines, which show no margin. */
+const EVIDENCE_GAIN = 0.005;
+
+export function createMultipathEstimator(
+  frame: TaperedFrame,
+): MultipathEstimator {
+  const profile = createDelayProfile();
+  let tracker: PathTracker | null = null;
+  let frameIndex = 0;
+  let meanMargin = 0;
+  /** Positive when the other path has been the stronger one. */
+  let otherPathLead = 0;
+  let isEngaged = false;
+
+  function searchForPath(): void {
+    const { rippleFractions, powerFractions } = profile;
+    const lag = profile.findPeakLag();
+    if (
+      rippleFractions[lag] < MIN_RIPPLE_FRACTION ||
+      powerFractions[lag] < MIN_POWER_FRACTION
+    ) {
+      tracker = isEngaged ? tracker : null;
+    } else if (tracker === null) {
+      tracker = createPathTracker(frame, lag);
+    } else {
+      const trackedLag = Math.round(Math.abs(tracker.delaySampleCount));
+      if (
+        Math.abs(lag - trackedLag) > DELAY_CAPTURE_SAMPLE_COUNT &&
+        rippleFractions[lag] > DELAY_RESTART_RATIO * rippleFractions[trackedLag]
+      ) {
+        setDelay(tracker, Math.sign(tracker.delaySampleCount) * lag);
+      }
+    }
+  }
+
+  function updateEngagement(activeTracker: PathTracker): void {
+    const { gains } = activeTracker.fit;
+    meanMargin += EVIDENCE_GAIN * (activeTracker.fitMargin - meanMargin);
+    otherPathLead +=
+      EVIDENCE_GAIN * (computeOtherFraction(gains) - 0.5 - otherPathLead);
+    const wasEngaged = isEngaged;
+    isEngaged = meanMargin > (wasEngaged ? RELEASE_MARGIN : ENGAGE_MARGIN);
+    // The stronger path has set the picture's timing so far, and keeps it.
+    if (isEngaged && !wasEngaged && otherPathLead > 0) {
+      swapReferencePath(activeTracker);
+      otherPathLead = -otherPathLead;
+    }
+  }
+
+  return samples => {
+    frameIndex++;
+    const isProfileDue =
+      frameIndex % PROFILE_INTERVAL_FRAME_COUNT === 0 &&
+      (tracker !== null ||
+        measureEnvelope(samples).dispersion > MIN_DISPERSION);
+    if (isProfileDue || tracker !== null) {
+      setReceived(frame, samples);
+    }
+    if (isProfileDue) {
+      setSource(frame, samples);
+      profile.addFrame(frame);
+      searchForPath();
+    }
+    if (tracker === null) {
+      return null;
+    }
+    trackPaths(tracker, frame, frameIndex % DELAY_INTERVAL_FRAME_COUNT === 1);
+    updateEngagement(tracker);
+    return isEngaged ? getChannel(tracker, frame, tracker.fit.gains) : null;
+  };
+}
