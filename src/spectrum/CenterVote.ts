@@ -20,6 +20,7 @@ export interface FrequencyReference {
 /**
  * Returns the center frequency that the latest of `references` implies, or null
  * unless most of them support it. The others vote for `previousCenterHz`.
+ * A level of unknown color is assumed to have the latest one's color.
  */
 export function voteOnCenter(
   references: (FrequencyReference | null)[],
@@ -30,26 +31,25 @@ export function voteOnCenter(
   if (!latest?.role) {
     return null;
   }
+  const latestRole = latest.role;
+  const getCenterHz = ({ frequencyHz, role }: FrequencyReference) =>
+    frequencyHz - ROLE_POSITIONS[role ?? latestRole] * shiftHz;
+  const latestCenterHz = getCenterHz(latest);
   const supporters = references
     .filter(reference => reference !== null)
+    .filter(reference => reference.role !== null || latestRole !== 'carrier')
     .filter(
-      ({ frequencyHz }) =>
-        Math.abs(frequencyHz - latest.frequencyHz) <= MAX_DRIFT_HZ,
-    )
-    .filter(({ role }) => (role === 'carrier') === (latest.role === 'carrier'));
-  const identifiedCount = supporters.filter(
-    ({ role }) => role === latest.role,
-  ).length;
+      reference =>
+        Math.abs(getCenterHz(reference) - latestCenterHz) <= MAX_DRIFT_HZ,
+    );
+  const identifiedCount = supporters.filter(({ role }) => role !== null).length;
   if (
     supporters.length < VOTE_FRAME_COUNT / 2 ||
     identifiedCount < MIN_IDENTIFIED_FRAME_COUNT
   ) {
     return null;
   }
-  const roleOffsetHz = ROLE_POSITIONS[latest.role] * shiftHz;
-  const votesHz = supporters.map(
-    ({ frequencyHz }) => frequencyHz - roleOffsetHz,
-  );
+  const votesHz = supporters.map(getCenterHz);
   if (previousCenterHz === null) {
     return computeMedian(votesHz);
   }
@@ -60,6 +60,6 @@ export function voteOnCenter(
   return computeMedian([
     previousCenterHz,
     computeMedian(votesHz),
-    latest.frequencyHz - roleOffsetHz,
+    latestCenterHz,
   ]);
 }

@@ -18,37 +18,51 @@ const HOP_SAMPLE_COUNT = 27;
 export const POINTS_PER_LINE = LINE_WIDTH_PIXELS / HOP_SAMPLE_COUNT;
 const POINT_RATE_HZ = PIXEL_RATE_HZ / HOP_SAMPLE_COUNT;
 const TRACK_BIN_HZ = PIXEL_RATE_HZ / WINDOW_SIZE;
-/** Clipping gives a thin line's small step the weight of a full edge. */
-const MAX_STEP_HZ = 40;
-/** Points this close are at one level: twice their scatter at 0 dB SNR. */
+/** Frequencies this close are one level: twice a point's scatter at 0 dB SNR. */
 export const LEVEL_TOLERANCE_HZ = 12;
+/** Clipping gives a thin line the same weight as a full edge or a static crash. */
+const MAX_DETAIL_HZ = 80;
+/** A high-pass of about 15 Hz: slow changes would correlate by chance. */
+const BASELINE_GAIN = 0.5;
 
 /** 770 to 3030 Hz: black and white at any reported offset, above engine rumble. */
 const CARRIER_START_BIN = 6;
 const CARRIER_END_BIN = 27;
-/** 1330 to 2470 Hz, which any receiver filter that passes a fax also passes. */
-const NOISE_START_BIN = 11;
-const NOISE_END_BIN = 22;
+/** 1000 Hz: a mean is more sensitive to rumble than a maximum is. */
+const CENTROID_START_BIN = 8;
+/** 1220 to 2580 Hz, which a receiver filter that passes a fax also passes. */
+const RESIDUAL_START_BIN = 10;
+const RESIDUAL_END_BIN = 23;
 /** Window leakage is below -41 dB at this distance from the carrier. */
-const NOISE_GUARD_BIN_COUNT = 4;
+const RESIDUAL_GUARD_BIN_COUNT = 4;
 
-/** Equally long series of `POINTS_PER_LINE` points a line, oldest first. */
-export interface FrequencyTrack {
+export interface TrackPoint {
   /** The frequency of the strongest component. */
-  frequenciesHz: number[];
-  /** The change from the previous point, clipped to `MAX_STEP_HZ`. */
-  stepsHz: number[];
-  /** The power per hertz in the fax band, away from that component. */
-  residualDensities: number[];
+  frequencyHz: number;
+  /** Whether `frequencyHz` is at the level of the previous point. */
+  isSteady: boolean;
+  /** The weighted mean frequency, which follows the mean brightness. */
+  centroidHz: number;
+  /** `centroidHz`, high-pass filtered and clipped. */
+  detailHz: number;
+  /** The power per hertz in the fax band, away from `frequencyHz`. */
+  residualDensity: number;
 }
 
 export interface FrequencyTracker {
   processBlock(block: BasebandBlock): void;
-  /** Discards all but the last `lineCount` lines, and returns those. */
-  trimTrack(lineCount: number): FrequencyTrack;
+  /** Discards all but the last `lineCount` lines and returns those, oldest first. */
+  trimTrack(lineCount: number): TrackPoint[];
 }
 
-/** Refines the interpolated peak by its phase advance over one hop. */
+export function getLastLines(
+  track: TrackPoint[],
+  lineCount: number,
+): TrackPoint[] {
+  return track.slice(-lineCount * POINTS_PER_LINE);
+}
+
+/** Refines the interpolated peak at `bin` by its phase advance over one hop. */
 function measureFrequency(
   { real, imaginary, powers }: ShortTimeSpectrum,
   previous: BasebandBlock,
@@ -64,17 +78,28 @@ function measureFrequency(
   return coarseHz + wrapSigned(aliasedHz - coarseHz, POINT_RATE_HZ);
 }
 
+/** Weights by squared power, which suppresses the bins that hold only noise. */
+function measureCentroid(powers: Float32Array): number {
+  let totalWeight = Number.MIN_VALUE;
+  let moment = 0;
+  for (let bin = CENTROID_START_BIN; bin < CARRIER_END_BIN; bin++) {
+    const weight = powers[bin] * powers[bin];
+    totalWeight += weight;
+    moment += bin * weight;
+  }
+  return FIRST_BIN_HZ + (TRACK_BIN_HZ * moment) / totalWeight;
+}
+
 function measureResidualDensity(
   powers: Float32Array,
   carrierBin: number,
 ): number {
+  const lowerBin = carrierBin - RESIDUAL_GUARD_BIN_COUNT;
+  const upperBin = carrierBin + RESIDUAL_GUARD_BIN_COUNT;
   let power = 0;
   let binCount = 0;
-  for (let bin = NOISE_START_BIN; bin < NOISE_END_BIN; bin++) {
-    if (
-      bin <= carrierBin - NOISE_GUARD_BIN_COUNT ||
-      bin >= carrierBin + NOISE_GUARD_BIN_COUNT
-    ) {
+  for (let bin = RESIDUAL_START_BIN; bin < RESIDUAL_END_BIN; bin++) {
+    if (bin <= lowerBin || bin >= upperBin) {
       power += powers[bin];
       binCount++;
     }
@@ -87,25 +112,27 @@ function measureResidualDensity(
  * is not biased by noise, a weaker carrier or the loudspeaker's response.
  */
 export function createFrequencyTracker(): FrequencyTracker {
-  const previous = createBasebandBlock(WINDOW_SIZE);
+  const previousSpectrum = createBasebandBlock(WINDOW_SIZE);
+  let track: TrackPoint[] = [];
   let previousHz = CENTER_HZ;
-  let frequenciesHz: number[] = [];
-  let stepsHz: number[] = [];
-  let residualDensities: number[] = [];
+  let baselineHz = CENTER_HZ;
 
   function addPoint(spectrum: ShortTimeSpectrum): void {
-    const bin = findStrongestBin(
-      spectrum.powers,
-      CARRIER_START_BIN,
-      CARRIER_END_BIN,
-    );
-    const frequencyHz = measureFrequency(spectrum, previous, bin);
-    frequenciesHz.push(frequencyHz);
-    stepsHz.push(clamp(frequencyHz - previousHz, -MAX_STEP_HZ, MAX_STEP_HZ));
-    residualDensities.push(measureResidualDensity(spectrum.powers, bin));
+    const { powers } = spectrum;
+    const bin = findStrongestBin(powers, CARRIER_START_BIN, CARRIER_END_BIN);
+    const frequencyHz = measureFrequency(spectrum, previousSpectrum, bin);
+    const centroidHz = measureCentroid(powers);
+    track.push({
+      frequencyHz,
+      isSteady: Math.abs(frequencyHz - previousHz) <= LEVEL_TOLERANCE_HZ,
+      centroidHz,
+      detailHz: clamp(centroidHz - baselineHz, -MAX_DETAIL_HZ, MAX_DETAIL_HZ),
+      residualDensity: measureResidualDensity(powers, bin),
+    });
     previousHz = frequencyHz;
-    previous.real.set(spectrum.real);
-    previous.imaginary.set(spectrum.imaginary);
+    baselineHz += BASELINE_GAIN * (centroidHz - baselineHz);
+    previousSpectrum.real.set(spectrum.real);
+    previousSpectrum.imaginary.set(spectrum.imaginary);
   }
 
   return {
@@ -115,10 +142,8 @@ export function createFrequencyTracker(): FrequencyTracker {
       addPoint,
     ),
     trimTrack(lineCount) {
-      frequenciesHz = frequenciesHz.slice(-lineCount * POINTS_PER_LINE);
-      stepsHz = stepsHz.slice(-lineCount * POINTS_PER_LINE);
-      residualDensities = residualDensities.slice(-lineCount * POINTS_PER_LINE);
-      return { frequenciesHz, stepsHz, residualDensities };
+      track = getLastLines(track, lineCount);
+      return track;
     },
   };
 }

@@ -1,106 +1,134 @@
 'worklet';
 
+import type { SignalKind } from '@appTypes/Spectrum';
 import { DEVIATION_HZ } from '@utils/FaxFormat';
 
-import { type FrequencyTrack, POINTS_PER_LINE } from './FrequencyTrack';
+import {
+  getLastLines,
+  POINTS_PER_LINE,
+  type TrackPoint,
+} from './FrequencyTrack';
 import { hasShortPeriod, measureLineCorrelation } from './LineCorrelation';
 import {
   isFaxShift,
   type LineProfile,
   measureLineProfile,
 } from './LineProfile';
-import { hasPhasingPattern } from './PhasingPattern';
+import { hasPhasingPattern, MIN_PULSE_POINT_COUNT } from './PhasingPattern';
 import type { SpectralPeak } from './SpectralPeaks';
 
-/** Five standard deviations of the line correlation of other signals. */
-const MIN_CORRELATION = 6.5;
-/** Less is needed once the profile is that of a chart, or a picture is under way. */
-const MIN_CHART_CORRELATION = 4.3;
-const MIN_CONTINUED_CORRELATION = 3.5;
+/** Five standard deviations for other signals, and more than one pulse a line gives. */
+const MIN_CORRELATION = 6.3;
+/** A teleprinter's start and stop bits can recur at the line rate, and score up to 10. */
+const MIN_KEYED_CORRELATION = 11.5;
+/** Less is needed while a picture is under way. */
+const MIN_CONTINUED_CORRELATION = 4;
 /** The last two lines must match too, which a tone after a picture does not. */
-const MIN_LATEST_CORRELATION = 1;
-/** A teleprinter spends about half of its time at each level; a chart, under 20% at black. */
-const MAX_CHART_BLACK_COUNT = 0.2 * POINTS_PER_LINE;
+const MIN_LATEST_CORRELATION = 1.5;
+/** A teleprinter dwells at a second level, at least 170 Hz away; a chart rarely does. */
+const MIN_KEYED_DISTANCE_HZ = 150;
+const MIN_KEYED_FRACTION = 0.12;
 /** Even a line of dense text has this much paper in its margins. */
-const MIN_PAPER_POINT_COUNT = 6;
-/** More than the points that engine rumble captures when a phasing pulse fades. */
-const MIN_INK_POINT_COUNT = 5;
-/** Hatching, text and a whistle each give some steady gray points. */
-const MAX_GRAY_TO_PAPER_RATIO = 0.2;
+const MIN_PAPER_POINT_COUNT = 5;
+/** More than the points that engine rumble disturbs when a phasing pulse fades. */
+const MIN_DETAIL_POINT_COUNT = 9;
+/** Small print averages to gray, but comes with strokes that reach black. */
+const GRAY_SCORE_PER_BLACK_POINT = 5;
+/** Half-and-half phasing, less the points that noise and echo disturb. */
+const MIN_BACKGROUND_POINT_COUNT = 16;
+
+type Color = 'black' | 'white';
 
 export interface LineStructure {
   /** Null when the signal does not repeat at the line rate. */
   kind: 'phasing' | 'picture' | null;
   /** The color that `profile.modeHz` stands for; null when it may be a gray. */
-  modeColor: 'black' | 'white' | null;
+  modeColor: Color | null;
   profile: LineProfile;
 }
 
 function isInkOnPaper(profile: LineProfile): boolean {
-  const hasBlack = profile.shiftedDownCount > 0;
-  const maxGrayCount = hasBlack
-    ? MAX_GRAY_TO_PAPER_RATIO * profile.steadyModeCount
-    : 0;
   return (
     profile.steadyModeCount >= MIN_PAPER_POINT_COUNT &&
-    profile.steadyGrayCount <= maxGrayCount &&
+    profile.steadyModeCount <= POINTS_PER_LINE - MIN_DETAIL_POINT_COUNT &&
+    profile.grayScore <
+      GRAY_SCORE_PER_BLACK_POINT * (profile.shiftedDownCount + 1) &&
     profile.shiftedUpCount <= profile.shiftedDownCount &&
-    profile.belowModeCount >=
-      Math.max(MIN_INK_POINT_COUNT, 2 * profile.aboveModeCount)
+    profile.detailBiasHz < 0
   );
 }
 
-function findPhasingBackground(
-  track: FrequencyTrack,
+/** Returns the background color of a line that has a pulse of the other color. */
+function findPulseBackground(
   profile: LineProfile,
   peaks: SpectralPeak[],
-): LineStructure['modeColor'] {
-  if (
-    profile.shiftedUpCount > 1 &&
-    hasPhasingPattern(track, profile.modeHz + DEVIATION_HZ)
-  ) {
+): Color | null {
+  const { modeHz, shiftedDownCount, shiftedUpCount, shiftsHz } = profile;
+  if (profile.steadyModeCount < MIN_BACKGROUND_POINT_COUNT) {
+    return null;
+  }
+  if (shiftedUpCount >= Math.max(MIN_PULSE_POINT_COUNT, shiftedDownCount)) {
     return 'black';
   }
   // Rumble can pass for a black pulse, but is neither steady nor a spectral peak.
   const hasBlackLevel =
-    profile.shiftsHz.length > 0 ||
-    peaks.some(peak => isFaxShift(profile.modeHz - peak.frequencyHz));
-  if (
-    hasBlackLevel &&
-    profile.shiftedDownCount > 1 &&
-    hasPhasingPattern(track, profile.modeHz - DEVIATION_HZ)
-  ) {
-    return 'white';
-  }
-  return null;
+    shiftsHz.length > 0 ||
+    peaks.some(peak => isFaxShift(modeHz - peak.frequencyHz));
+  return hasBlackLevel && shiftedDownCount >= MIN_PULSE_POINT_COUNT
+    ? 'white'
+    : null;
 }
 
-/** Looks for phasing or a picture in `track`; `wasPicture` adds hysteresis. */
-export function analyzeLineStructure(
-  track: FrequencyTrack,
-  peaks: SpectralPeak[],
-  wasPicture: boolean,
-): LineStructure {
-  const profile = measureLineProfile(track);
-  const phasingBackground = findPhasingBackground(track, profile, peaks);
-  if (phasingBackground) {
-    return { kind: 'phasing', modeColor: phasingBackground, profile };
+function isKeyed(track: TrackPoint[], modeHz: number): boolean {
+  const keyedPoints = track.filter(
+    point =>
+      point.isSteady &&
+      Math.abs(point.frequencyHz - modeHz) >= MIN_KEYED_DISTANCE_HZ,
+  );
+  return keyedPoints.length >= MIN_KEYED_FRACTION * track.length;
+}
+
+function isPicture(
+  track: TrackPoint[],
+  modeHz: number,
+  previousSignal: SignalKind,
+): boolean {
+  const correlation = measureLineCorrelation(track);
+  if (previousSignal === 'picture') {
+    return correlation >= MIN_CONTINUED_CORRELATION;
   }
-  const latestStepsHz = track.stepsHz.slice(-2 * POINTS_PER_LINE);
+  if (correlation < MIN_CORRELATION) {
+    return false;
+  }
+  const mayBeTeleprinter =
+    previousSignal !== 'phasing' &&
+    correlation < MIN_KEYED_CORRELATION &&
+    isKeyed(track, modeHz);
+  return !mayBeTeleprinter && !hasShortPeriod(track);
+}
+
+/** Looks for phasing or a picture in `track`; `previousSignal` adds hysteresis. */
+export function analyzeLineStructure(
+  track: TrackPoint[],
+  peaks: SpectralPeak[],
+  previousSignal: SignalKind,
+): LineStructure {
+  const profile = measureLineProfile(getLastLines(track, 1));
+  const background = findPulseBackground(profile, peaks);
+  const centerHz =
+    profile.modeHz + (background === 'black' ? DEVIATION_HZ : -DEVIATION_HZ);
+  if (background && hasPhasingPattern(track, centerHz)) {
+    return { kind: 'phasing', modeColor: background, profile };
+  }
   const isChart =
     isInkOnPaper(profile) &&
-    measureLineCorrelation(latestStepsHz) >= MIN_LATEST_CORRELATION;
-  const minCorrelation =
-    isChart && profile.shiftedDownCount <= MAX_CHART_BLACK_COUNT
-      ? MIN_CHART_CORRELATION
-      : MIN_CORRELATION;
-  const correlation = measureLineCorrelation(track.stepsHz);
-  const isPicture = wasPicture
-    ? correlation >= MIN_CONTINUED_CORRELATION
-    : correlation >= minCorrelation && !hasShortPeriod(track.stepsHz);
-  return {
-    kind: isPicture ? 'picture' : null,
-    modeColor: isPicture && isChart ? 'white' : null,
-    profile,
-  };
+    measureLineCorrelation(getLastLines(track, 2)) >= MIN_LATEST_CORRELATION;
+  if (isPicture(track, profile.modeHz, previousSignal)) {
+    return { kind: 'picture', modeColor: isChart ? 'white' : null, profile };
+  }
+  // A large turn of the dial breaks the phasing pattern for two lines.
+  const isPhasingLine =
+    previousSignal === 'phasing' &&
+    profile.grayScore < GRAY_SCORE_PER_BLACK_POINT;
+  return { kind: null, modeColor: isPhasingLine ? background : null, profile };
 }

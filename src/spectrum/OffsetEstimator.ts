@@ -10,7 +10,11 @@ import {
   voteOnCenter,
 } from './CenterVote';
 import { findCombCarrier } from './CombCarrier';
-import { LEVEL_TOLERANCE_HZ, POINTS_PER_LINE } from './FrequencyTrack';
+import {
+  getLastLines,
+  LEVEL_TOLERANCE_HZ,
+  POINTS_PER_LINE,
+} from './FrequencyTrack';
 import { createShiftEstimator } from './ShiftEstimator';
 import type { SignalEvidence } from './SignalEvidence';
 
@@ -22,28 +26,81 @@ const FAX_SIGNALS: SignalKind[] = [
 ];
 /** Below one shift, so that black that is in tune is never taken for white. */
 const MAX_OFFSET_HZ = 750;
-/** An offset that the signal stops confirming is withdrawn within a second. */
+/** An offset that the signal stops confirming is withdrawn in about a second. */
 const CONFIRMATION_TIMEOUT_FRAME_COUNT = 6;
-/** Echo and dense ink bias a mode that has fewer steady points than this. */
-const RELIABLE_MODE_POINT_COUNT = 16;
+/** Echo of dense ink can bias a mode of fewer steady points by `MAX_MODE_BIAS_HZ`. */
+const PRECISE_MODE_POINT_COUNT = 9;
+const MAX_MODE_BIAS_HZ = 70;
+/** A smaller drop of the center is drift rather than a gray line. */
+const MIN_GRAY_DROP_HZ = 20;
+/** Tighter than a level's tolerance, as a single point is enough to match. */
+const POINT_TOLERANCE_HZ = 5;
+
+interface Tuning {
+  centerHz: number;
+  shiftHz: number;
+  isPrecise: boolean;
+}
 
 function findReference(
-  { powers, peaks, comb, lines }: SignalEvidence,
+  { powers, comb, lines }: SignalEvidence,
   centerHz: number | null,
 ): FrequencyReference | null {
-  if (comb) {
-    const carrierHz = findCombCarrier(powers, comb, centerHz);
-    return carrierHz === null
-      ? null
-      : { frequencyHz: carrierHz, role: 'carrier' };
+  if (!comb) {
+    return { frequencyHz: lines.profile.modeHz, role: lines.modeColor };
   }
-  const { modeHz, steadyModeCount } = lines.profile;
-  const isReliable =
-    steadyModeCount >= RELIABLE_MODE_POINT_COUNT ||
-    peaks.some(
-      peak => Math.abs(peak.frequencyHz - modeHz) <= LEVEL_TOLERANCE_HZ,
+  const carrierHz = findCombCarrier(powers, comb, centerHz);
+  return carrierHz === null
+    ? null
+    : { frequencyHz: carrierHz, role: 'carrier' };
+}
+
+/** Returns the distance from `frequencyHz` to the nearer of black and white. */
+function getLevelError(
+  frequencyHz: number,
+  { centerHz, shiftHz }: Tuning,
+): number {
+  return Math.abs(Math.abs(frequencyHz - centerHz) - shiftHz / 2);
+}
+
+/** Tests whether the picture, rather than the dial, explains the change to `next`. */
+function isPictureArtifact(
+  current: Tuning,
+  next: Tuning,
+  { track }: SignalEvidence,
+): boolean {
+  const changeHz = next.centerHz - current.centerHz;
+  const isBiasedMode =
+    current.isPrecise &&
+    !next.isPrecise &&
+    Math.abs(changeHz) <= MAX_MODE_BIAS_HZ;
+  // A light gray line lowers the mode, but leaves the margins where they were.
+  const isGrayLine =
+    changeHz <= -MIN_GRAY_DROP_HZ &&
+    getLastLines(track, 1).some(
+      point =>
+        point.isSteady &&
+        getLevelError(point.frequencyHz, current) <= POINT_TOLERANCE_HZ,
     );
-  return isReliable ? { frequencyHz: modeHz, role: lines.modeColor } : null;
+  return isBiasedMode || isGrayLine;
+}
+
+/** Blank paper or a margin cannot give a center, but shows that it has not moved. */
+function isConfirmed(
+  tuning: Tuning,
+  { peaks, comb, lines }: SignalEvidence,
+  hasTimedOut: boolean,
+): boolean {
+  if (comb) {
+    return false;
+  }
+  const isBlackOrWhite = (frequencyHz: number) =>
+    getLevelError(frequencyHz, tuning) <= LEVEL_TOLERANCE_HZ;
+  const { modeHz, steadyModeCount } = lines.profile;
+  return hasTimedOut
+    ? isBlackOrWhite(modeHz) && steadyModeCount > POINTS_PER_LINE / 2
+    : isBlackOrWhite(modeHz) ||
+        peaks.some(peak => isBlackOrWhite(peak.frequencyHz));
 }
 
 /** Creates an estimate of the mistuning in Hz, which is null when unknown. */
@@ -53,55 +110,45 @@ export function createOffsetEstimator(): (
 ) => number | null {
   const references: (FrequencyReference | null)[] = [];
   let estimateShift = createShiftEstimator();
-  let centerHz: number | null = null;
-  let validFrameCount = 0;
+  let tuning: Tuning | null = null;
+  let framesUntilTimeout = 0;
 
-  /** Blank paper or a margin cannot give a center, but shows that it has not moved. */
-  function isCenterConfirmed(
-    { peaks, comb, lines }: SignalEvidence,
-    shiftHz: number,
-  ): boolean {
-    const isBlackOrWhite = (frequencyHz: number) =>
-      centerHz !== null &&
-      Math.abs(Math.abs(frequencyHz - centerHz) - shiftHz / 2) <=
-        LEVEL_TOLERANCE_HZ;
-    const { modeHz, steadyModeCount } = lines.profile;
-    if (validFrameCount === 0) {
-      return (
-        !comb && isBlackOrWhite(modeHz) && steadyModeCount > POINTS_PER_LINE / 2
-      );
-    }
-    return (
-      !comb &&
-      (isBlackOrWhite(modeHz) ||
-        peaks.some(peak => isBlackOrWhite(peak.frequencyHz)))
+  function measureTuning(evidence: SignalEvidence): Tuning | null {
+    const previousCenterHz = tuning?.centerHz ?? null;
+    const shiftHz = estimateShift(evidence);
+    appendToHistory(
+      references,
+      findReference(evidence, previousCenterHz),
+      VOTE_FRAME_COUNT,
     );
+    const centerHz = voteOnCenter(references, shiftHz, previousCenterHz);
+    if (centerHz === null || Math.abs(centerHz - CENTER_HZ) > MAX_OFFSET_HZ) {
+      return null;
+    }
+    const isPrecise =
+      evidence.comb !== null ||
+      evidence.lines.profile.steadyModeCount >= PRECISE_MODE_POINT_COUNT;
+    const measured = { centerHz, shiftHz, isPrecise };
+    return tuning && isPictureArtifact(tuning, measured, evidence)
+      ? null
+      : measured;
   }
 
   return (evidence, signal) => {
     const isFax = FAX_SIGNALS.includes(signal);
     if (!isFax && !evidence.lines.kind) {
-      centerHz = null;
+      tuning = null;
       estimateShift = createShiftEstimator();
     }
-    const shiftHz = estimateShift(evidence.lines);
-    appendToHistory(
-      references,
-      findReference(evidence, centerHz),
-      VOTE_FRAME_COUNT,
-    );
-    const votedHz = voteOnCenter(references, shiftHz, centerHz);
-    const isMeasured =
-      votedHz !== null && Math.abs(votedHz - CENTER_HZ) <= MAX_OFFSET_HZ;
-    if (isMeasured) {
-      centerHz = votedHz;
+    const measured = measureTuning(evidence);
+    tuning = measured ?? tuning;
+    if (!isFax || !tuning) {
+      return null;
     }
-    validFrameCount =
-      isMeasured || isCenterConfirmed(evidence, shiftHz)
+    framesUntilTimeout =
+      measured || isConfirmed(tuning, evidence, framesUntilTimeout === 0)
         ? CONFIRMATION_TIMEOUT_FRAME_COUNT
-        : Math.max(0, validFrameCount - 1);
-    return isFax && centerHz !== null && validFrameCount > 0
-      ? centerHz - CENTER_HZ
-      : null;
+        : Math.max(0, framesUntilTimeout - 1);
+    return framesUntilTimeout > 0 ? tuning.centerHz - CENTER_HZ : null;
   };
 }

@@ -18,9 +18,17 @@ const DEADBAND_SIGMA_COUNT = 3;
 const MIN_DEADBAND_HZ = 0.5;
 const MAX_DEADBAND_HZ = 20;
 
+/** Drops the peaks that may be noise: those that are weak and away from the mode. */
+function listSignalPeaks({ peaks, lines }: SignalEvidence): SpectralPeak[] {
+  return peaks.filter(
+    peak =>
+      peak.prominence >= CLEAR_PEAK_PROMINENCE ||
+      Math.abs(peak.frequencyHz - lines.profile.modeHz) <= SAME_PEAK_HZ,
+  );
+}
+
 function selectPeak(peaks: SpectralPeak[], previousHz: number): SpectralPeak {
-  const strongest =
-    peaks.find(peak => peak.prominence >= CLEAR_PEAK_PROMINENCE) ?? peaks[0];
+  const [strongest] = peaks;
   const previous = peaks.find(
     peak => Math.abs(peak.frequencyHz - previousHz) <= SAME_PEAK_HZ,
   );
@@ -38,7 +46,9 @@ export function createPeakTracker(): (
   let selectedHz = 0;
   let readoutHz: number | null = null;
 
-  return ({ peaks, lines }, hasSignal) => {
+  return (evidence, hasSignal) => {
+    const { lines } = evidence;
+    const peaks = listSignalPeaks(evidence);
     if (!hasSignal) {
       frequenciesHz = [];
       readoutHz = null;

@@ -1,27 +1,29 @@
 'worklet';
 
+import { wrapUnsigned } from '@utils/Numbers';
+
 import {
-  type FrequencyTrack,
-  LEVEL_TOLERANCE_HZ,
+  getLastLines,
   POINTS_PER_LINE,
+  type TrackPoint,
 } from './FrequencyTrack';
 
 const LINE_COUNT = 3;
 /** The 5% pulse spans three points, of which echo can hide the first. */
-const MIN_PULSE_POINT_COUNT = 2;
+export const MIN_PULSE_POINT_COUNT = 2;
 /** Columns in which the lines disagree, through noise, static or a fade. */
 const MAX_DISAGREEMENT_COUNT = 16;
 /** Cabin echo disturbs the track for about 75 ms after an edge. */
 const SETTLING_POINT_COUNT = 10;
 const MAX_DETAIL_COLUMN_COUNT = 2;
 
-/** For each column of the last lines, counts the `values` that match. */
+/** For each column of the last lines, counts the points that match. */
 function countByColumn(
-  values: number[],
-  isMatch: (value: number) => boolean,
+  track: TrackPoint[],
+  isMatch: (point: TrackPoint) => boolean,
 ): number[] {
   const counts = new Array<number>(POINTS_PER_LINE).fill(0);
-  const recent = values.slice(-LINE_COUNT * POINTS_PER_LINE);
+  const recent = getLastLines(track, LINE_COUNT);
   for (let index = 0; index < recent.length; index++) {
     if (isMatch(recent[index])) {
       counts[index % POINTS_PER_LINE]++;
@@ -41,33 +43,32 @@ function findEdgeColumns(whiteCounts: number[]): number[] {
   return edgeColumns;
 }
 
-/** Counts the columns, away from the edges, that have a step in every line. */
-function countDetailColumns(stepsHz: number[], edgeColumns: number[]): number {
-  return countByColumn(
-    stepsHz,
-    stepHz => Math.abs(stepHz) > LEVEL_TOLERANCE_HZ,
-  ).filter(
+/** Counts the columns, away from the edges, that are unsteady in every line. */
+function countDetailColumns(
+  track: TrackPoint[],
+  edgeColumns: number[],
+): number {
+  return countByColumn(track, point => !point.isSteady).filter(
     (count, column) =>
       count === LINE_COUNT &&
       edgeColumns.every(
         edge =>
-          (column - edge + POINTS_PER_LINE) % POINTS_PER_LINE >
-          SETTLING_POINT_COUNT,
+          wrapUnsigned(column - edge, POINTS_PER_LINE) > SETTLING_POINT_COUNT,
       ),
   ).length;
 }
 
 /** Tests whether the last lines each hold one pulse across `centerHz`, and nothing else. */
 export function hasPhasingPattern(
-  track: FrequencyTrack,
+  track: TrackPoint[],
   centerHz: number,
 ): boolean {
-  if (track.frequenciesHz.length < LINE_COUNT * POINTS_PER_LINE) {
+  if (track.length < LINE_COUNT * POINTS_PER_LINE) {
     return false;
   }
   const whiteCounts = countByColumn(
-    track.frequenciesHz,
-    frequencyHz => frequencyHz > centerHz,
+    track,
+    point => point.frequencyHz > centerHz,
   );
   const edgeColumns = findEdgeColumns(whiteCounts);
   if (edgeColumns.length !== 2) {
@@ -81,6 +82,6 @@ export function hasPhasingPattern(
     Math.min(alwaysBlackCount, alwaysWhiteCount) >= MIN_PULSE_POINT_COUNT &&
     POINTS_PER_LINE - alwaysBlackCount - alwaysWhiteCount <=
       MAX_DISAGREEMENT_COUNT &&
-    countDetailColumns(track.stepsHz, edgeColumns) <= MAX_DETAIL_COLUMN_COUNT
+    countDetailColumns(track, edgeColumns) <= MAX_DETAIL_COLUMN_COUNT
   );
 }

@@ -2,8 +2,8 @@
 
 import { computeMean } from '@utils/Statistics';
 
-import { MAX_SHIFT_HZ, MIN_SHIFT_HZ } from './LineProfile';
-import type { LineStructure } from './LineStructure';
+import { isFaxShift, MAX_SHIFT_HZ, MIN_SHIFT_HZ } from './LineProfile';
+import type { SignalEvidence } from './SignalEvidence';
 
 /** Echo moves a short pulse by up to 20 Hz, so a smaller excess is not believed. */
 const MIN_WIDE_SHIFT_HZ = 825;
@@ -12,24 +12,36 @@ const MIN_WIDE_FRACTION = 0.7;
 const MIN_WIDE_FRAME_FRACTION = 0.25;
 const CONCLUSIVE_WIDE_FRAME_COUNT = 100;
 
+/** Prefers the track, which echo disturbs less; short black runs only give a peak. */
+function measureShift({ lines, peaks }: SignalEvidence): number | undefined {
+  const { modeHz, shiftsHz } = lines.profile;
+  return shiftsHz.length > 0
+    ? computeMean(shiftsHz)
+    : peaks.map(peak => Math.abs(peak.frequencyHz - modeHz)).find(isFaxShift);
+}
+
 /** Creates an estimate of one station's distance from black to white, in Hz. */
-export function createShiftEstimator(): (lines: LineStructure) => number {
+export function createShiftEstimator(): (evidence: SignalEvidence) => number {
   let frameCount = 0;
   let measuredCount = 0;
   let wideCount = 0;
   let wideSumHz = 0;
 
-  return ({ modeColor, profile }) => {
-    if (modeColor) {
-      frameCount++;
+  function addFrame(shiftHz: number | undefined): void {
+    frameCount++;
+    if (shiftHz === undefined) {
+      return;
     }
-    if (modeColor && profile.shiftsHz.length > 0) {
-      const shiftHz = computeMean(profile.shiftsHz);
-      measuredCount++;
-      if (shiftHz >= MIN_WIDE_SHIFT_HZ) {
-        wideCount++;
-        wideSumHz += shiftHz;
-      }
+    measuredCount++;
+    if (shiftHz >= MIN_WIDE_SHIFT_HZ) {
+      wideCount++;
+      wideSumHz += shiftHz;
+    }
+  }
+
+  return evidence => {
+    if (evidence.lines.modeColor) {
+      addFrame(measureShift(evidence));
     }
     const isWide =
       wideCount > MIN_WIDE_FRACTION * measuredCount &&

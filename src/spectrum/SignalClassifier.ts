@@ -1,25 +1,24 @@
 'worklet';
 
 import type { SignalKind } from '@appTypes/Spectrum';
-import { appendToHistory } from '@utils/Series';
 
 import { LEVEL_TOLERANCE_HZ } from './FrequencyTrack';
 import { isFaxShift } from './LineProfile';
+import type { LineStructure } from './LineStructure';
+import { createSignalDebouncer } from './SignalDebouncer';
 import type { Activity, SignalEvidence } from './SignalEvidence';
 import { FRAME_RATE_HZ } from './TraceFormat';
 
-/** A kind ends after 2.5 s unobserved, by when a following picture is recognized. */
-const HISTORY_FRAME_COUNT = 25;
-const ENTRY_FRAME_COUNT = 4;
-/** Phasing looks like a steady tone until three lines have arrived. */
-const TONE_ENTRY_FRAME_COUNT = 10;
-/** Blank paper is a steady tone; text bulletins have up to a minute of it. */
-const MAX_BLANK_FRAME_COUNT = 60 * FRAME_RATE_HZ;
+/** Blank paper is a steady tone; a text bulletin can have a minute of it. */
+const BLANK_PAPER_TIMEOUT_FRAME_COUNT = 60 * FRAME_RATE_HZ;
 /** A selective fade can remove the phasing pulse for some seconds. */
-const MAX_PULSELESS_FRAME_COUNT = 4 * FRAME_RATE_HZ;
+const MISSING_PULSE_TIMEOUT_FRAME_COUNT = 4 * FRAME_RATE_HZ;
+/** More steady points at one level than noise has. */
 const MIN_BACKGROUND_POINT_COUNT = 4;
-/** A margin is a short pulse, unlike the black of half-and-half phasing. */
-const MAX_MARGIN_POINT_COUNT = 15;
+/** More points than a pulse or a margin has, with its echo. */
+const MAX_PULSE_POINT_COUNT = 12;
+/** Two thirds of a line; a chart's detail usually leaves fewer points steady. */
+const MIN_PLAIN_LINE_POINT_COUNT = 45;
 
 function classifyFrame(
   { comb, lines }: SignalEvidence,
@@ -32,112 +31,65 @@ function classifyFrame(
   return comb?.kind ?? lines.kind ?? (isSteadyTone ? 'tone' : 'other');
 }
 
-/** Tests whether a `current` signal, or the one after it, can briefly look like `observed`. */
-function canResemble(current: SignalKind, observed: SignalKind): boolean {
-  return observed === 'tone'
-    ? current !== 'stopTone'
-    : observed === 'phasing' && current === 'picture';
-}
-
-/** Chooses the kind to report from the per-frame `observations`, oldest first. */
-function debounceKind(
-  current: SignalKind,
-  observations: SignalKind[],
-): SignalKind {
-  const latest = observations[observations.length - 1];
-  const isCurrentObserved =
-    current !== 'noise' &&
-    current !== 'nothing' &&
-    observations.includes(current);
-
-  const entryFrameCount =
-    latest === 'tone' ? TONE_ENTRY_FRAME_COUNT : ENTRY_FRAME_COUNT;
-  const mayEnter =
-    latest !== 'noise' &&
-    latest !== 'other' &&
-    !(isCurrentObserved && canResemble(current, latest));
-  if (
-    mayEnter &&
-    observations.slice(-entryFrameCount).every(kind => kind === latest)
-  ) {
-    return latest;
-  }
-  if (isCurrentObserved) {
-    return current;
-  }
-  // Voice and Morse have pauses, so `other` must recur rather than persist.
-  const isOtherRecurring =
-    observations.slice(0, ENTRY_FRAME_COUNT).includes('other') &&
-    observations.slice(-ENTRY_FRAME_COUNT).includes('other');
-  if (isOtherRecurring) {
-    return 'other';
-  }
-  return latest === 'noise' || current === 'nothing' ? 'noise' : current;
-}
-
-export function createSignalClassifier() {
-  const observations = new Array<SignalKind>(HISTORY_FRAME_COUNT).fill(
-    'nothing',
+function hasBackground(
+  { profile }: LineStructure,
+  backgroundHz: number,
+): boolean {
+  return (
+    profile.steadyModeCount >= MIN_BACKGROUND_POINT_COUNT &&
+    Math.abs(profile.modeHz - backgroundHz) <= LEVEL_TOLERANCE_HZ
   );
+}
+
+function isPaperAboveBlack(
+  { profile }: LineStructure,
+  blackHz: number,
+): boolean {
+  return (
+    isFaxShift(profile.modeHz - blackHz) &&
+    profile.steadyModeCount > MAX_PULSE_POINT_COUNT &&
+    profile.shiftedDownCount <= MAX_PULSE_POINT_COUNT
+  );
+}
+
+export function createSignalClassifier(): (
+  evidence: SignalEvidence,
+  activity: Activity,
+  isSteadyTone: boolean,
+) => SignalKind {
+  const debounceKind = createSignalDebouncer();
   let current: SignalKind = 'nothing';
   let backgroundHz = 0;
-  let unstructuredFrameCount = 0;
+  let unobservedFrameCount = 0;
 
-  /** Resolves a frame without detail by the background level seen before it. */
-  function applyContext(
-    observed: SignalKind,
-    { lines }: SignalEvidence,
-  ): SignalKind {
-    const { modeHz, steadyModeCount, shiftedDownCount } = lines.profile;
-    if (steadyModeCount < MIN_BACKGROUND_POINT_COUNT) {
-      return observed;
+  /** Recognizes a fax with little detail by the background level seen before. */
+  function inferFromBackground(lines: LineStructure): SignalKind | null {
+    if (current === 'phasing' && isPaperAboveBlack(lines, backgroundHz)) {
+      return 'picture';
     }
-    const isSameBackground =
-      Math.abs(modeHz - backgroundHz) <= LEVEL_TOLERANCE_HZ;
-    if (
+    if (!hasBackground(lines, backgroundHz)) {
+      return null;
+    }
+    const isBlankPaper =
       current === 'picture' &&
-      isSameBackground &&
-      unstructuredFrameCount < MAX_BLANK_FRAME_COUNT
-    ) {
-      return 'picture';
-    }
-    if (
+      lines.modeColor !== 'black' &&
+      unobservedFrameCount < BLANK_PAPER_TIMEOUT_FRAME_COUNT;
+    const isFadedPhasing =
       current === 'phasing' &&
-      isFaxShift(modeHz - backgroundHz) &&
-      shiftedDownCount <= MAX_MARGIN_POINT_COUNT
-    ) {
-      return 'picture';
-    }
-    if (
-      current === 'phasing' &&
-      isSameBackground &&
-      unstructuredFrameCount < MAX_PULSELESS_FRAME_COUNT
-    ) {
-      return lines.kind ?? 'phasing';
-    }
-    return observed;
+      (lines.kind !== 'picture' ||
+        lines.profile.steadyModeCount >= MIN_PLAIN_LINE_POINT_COUNT) &&
+      unobservedFrameCount < MISSING_PULSE_TIMEOUT_FRAME_COUNT;
+    return isBlankPaper || isFadedPhasing ? current : null;
   }
 
-  return (
-    evidence: SignalEvidence,
-    activity: Activity,
-    isSteadyTone: boolean,
-  ): SignalKind => {
+  return (evidence, activity, isSteadyTone) => {
+    const { comb, lines } = evidence;
     const observed = classifyFrame(evidence, activity, isSteadyTone);
-    unstructuredFrameCount =
-      observed === current ? 0 : unstructuredFrameCount + 1;
-    appendToHistory(
-      observations,
-      evidence.comb ? observed : applyContext(observed, evidence),
-      HISTORY_FRAME_COUNT,
-    );
-    const next = debounceKind(current, observations);
-    if (
-      next !== current ||
-      (evidence.lines.modeColor &&
-        observations[HISTORY_FRAME_COUNT - 1] === current)
-    ) {
-      backgroundHz = evidence.lines.profile.modeHz;
+    unobservedFrameCount = observed === current ? 0 : unobservedFrameCount + 1;
+    const inferred = comb ? observed : (inferFromBackground(lines) ?? observed);
+    const next = debounceKind(inferred);
+    if (next !== current || (inferred === current && lines.modeColor)) {
+      backgroundHz = lines.profile.modeHz;
     }
     current = next;
     return current;

@@ -1,7 +1,11 @@
 'worklet';
 
 import { convertPowerToDb } from './Decibels';
-import { POINTS_PER_LINE } from './FrequencyTrack';
+import {
+  getLastLines,
+  POINTS_PER_LINE,
+  type TrackPoint,
+} from './FrequencyTrack';
 import type { LineStructure } from './LineStructure';
 import { getBandPower } from './PowerSpectrum';
 import type { SpectralPeak } from './SpectralPeaks';
@@ -17,26 +21,40 @@ const STRONG_PEAK_PROMINENCE = 32;
 /** A voice harmonic is less prominent, but holds much of the band's power. */
 export const CLEAR_PEAK_PROMINENCE = 10;
 const CLEAR_PEAK_POWER_FRACTION = 0.15;
-/** About 5% of the track points of noise are steady. */
-const MIN_STEADY_POINT_COUNT = 0.3 * POINTS_PER_LINE;
+/** The track of noise jumps further than this at three points in four. */
+const MAX_CONTINUOUS_STEP_HZ = 130;
+const MIN_CONTINUOUS_FRACTION = 0.6;
 /** Fast narrow-shift keying has neither, but is far narrower than a receiver's noise. */
 const NARROWBAND_HALF_WIDTH_HZ = 200;
 const NARROWBAND_POWER_FRACTION = 0.8;
 
-/** What was measured over the last fax line. */
+/** One frame's measurements, from which its verdicts are drawn. */
 export interface SignalEvidence {
   powers: Float32Array;
   peaks: SpectralPeak[];
   comb: ToneComb | null;
+  track: TrackPoint[];
   lines: LineStructure;
 }
 
 export type Activity = 'nothing' | 'noise' | 'signal';
 
+function isContinuous(line: TrackPoint[]): boolean {
+  let continuousCount = 0;
+  for (let index = 1; index < line.length; index++) {
+    const stepHz = line[index].frequencyHz - line[index - 1].frequencyHz;
+    if (Math.abs(stepHz) <= MAX_CONTINUOUS_STEP_HZ) {
+      continuousCount++;
+    }
+  }
+  return continuousCount >= MIN_CONTINUOUS_FRACTION * POINTS_PER_LINE;
+}
+
 export function detectActivity({
   powers,
   peaks,
   comb,
+  track,
   lines,
 }: SignalEvidence): Activity {
   const bandPower = getBandPower(powers, BAND_MIN_HZ, BAND_MAX_HZ);
@@ -49,14 +67,14 @@ export function detectActivity({
       (prominence >= CLEAR_PEAK_PROMINENCE &&
         (comb !== null || power >= CLEAR_PEAK_POWER_FRACTION * bandPower)),
   );
-  const { modeHz, steadyCount } = lines.profile;
+  const { modeHz } = lines.profile;
   const powerNearMode = getBandPower(
     powers,
     modeHz - NARROWBAND_HALF_WIDTH_HZ,
     modeHz + NARROWBAND_HALF_WIDTH_HZ,
   );
   const hasCarrier =
-    steadyCount >= MIN_STEADY_POINT_COUNT ||
+    isContinuous(getLastLines(track, 1)) ||
     powerNearMode >= NARROWBAND_POWER_FRACTION * bandPower;
   return hasPeak || hasCarrier || lines.kind !== null ? 'signal' : 'noise';
 }

@@ -5,24 +5,24 @@ import { appendToHistory, getQuantile } from '@utils/Series';
 import { computeMedian } from '@utils/Statistics';
 
 import { convertPowerToDb } from './Decibels';
-import { type FrequencyTrack, POINTS_PER_LINE } from './FrequencyTrack';
+import { getLastLines, type TrackPoint } from './FrequencyTrack';
 import { BIN_HZ, getNearestBin, sumBins } from './PowerSpectrum';
-import type { SignalEvidence } from './SignalEvidence';
+import { CLEAR_PEAK_PROMINENCE, type SignalEvidence } from './SignalEvidence';
 import { sumPowers } from './SpectralPeaks';
 
 const NOISE_BANDWIDTH_HZ = 2500;
 /** Beyond these, estimator noise and window leakage dominate. */
 const MIN_SNR_DB = -10;
 const MAX_SNR_DB = 40;
-const MEDIAN_FRAME_COUNT = 15;
+const MEDIAN_FRAME_COUNT = 21;
 
-const TEMPORAL_POINT_COUNT = 3 * POINTS_PER_LINE;
+const TEMPORAL_LINE_COUNT = 2;
 /** Even dense text leaves this fraction of the track points free of sidebands. */
 const MIN_QUIET_FRACTION = 0.06;
 /** A point over this multiple of the mean of the lower ones holds sidebands. */
-const MAX_QUIET_RATIO = 1.8;
+const MAX_QUIET_RATIO = 1.6;
 /** For noise alone, the truncated mean is this fraction of the true mean. */
-const TRUNCATED_MEAN_BIAS = 0.83;
+const TRUNCATED_MEAN_BIAS = 0.78;
 
 /** Any receiver filter that passes a fax also passes this band. */
 const FLOOR_MIN_HZ = 1250;
@@ -52,9 +52,11 @@ function sumBands(
 }
 
 /** Measures the noise density between a picture's edges, where it has no sidebands. */
-function measureTemporalFloor(track: FrequencyTrack): number {
+function measureTemporalFloor(track: TrackPoint[]): number {
   const sorted = new Float64Array(
-    track.residualDensities.slice(-TEMPORAL_POINT_COUNT),
+    getLastLines(track, TEMPORAL_LINE_COUNT).map(
+      point => point.residualDensity,
+    ),
   ).sort();
   const minCount = MIN_QUIET_FRACTION * sorted.length;
   let sum = 0;
@@ -96,20 +98,23 @@ function measureSignalPower(
     SIGNAL_BAND_BIN_COUNT,
   ).reduce(
     (sum, bandPower) => sum + Math.max(0, bandPower - bandNoisePower),
-    sumPowers(peaks.filter(peak => peak.frequencyHz < SIGNAL_MIN_HZ)),
+    sumPowers(
+      peaks.filter(
+        peak =>
+          peak.frequencyHz < SIGNAL_MIN_HZ &&
+          peak.prominence >= CLEAR_PEAK_PROMINENCE,
+      ),
+    ),
   );
 }
 
-export function createSnrEstimator(): (
-  evidence: SignalEvidence,
-  track: FrequencyTrack,
-) => number {
+export function createSnrEstimator(): (evidence: SignalEvidence) => number {
   const historyDb: number[] = [];
 
-  return (evidence, track) => {
+  return evidence => {
     // The signal can only raise either floor, so the lower one is the noise.
     const noiseDensity = Math.min(
-      measureTemporalFloor(track),
+      measureTemporalFloor(evidence.track),
       measureSpectralFloor(evidence.powers),
     );
     const snrDb =

@@ -55,14 +55,14 @@ export function createSpectrumAnalyzer(): SpectrumAnalyzer {
     const track = frequencyTracker.trimTrack(
       comb?.kind === signal ? 1 : TRACK_LINE_COUNT,
     );
-    const lines = analyzeLineStructure(track, peaks, signal === 'picture');
-    const evidence = { powers, peaks, comb, lines };
+    const lines = analyzeLineStructure(track, peaks, signal);
+    const evidence = { powers, peaks, comb, track, lines };
     const activity = detectActivity(evidence);
     const peakHz = trackPeak(
       evidence,
       activity === 'signal' || isSignalPresent(signal),
     );
-    const snrDb = estimateSnr(evidence, track);
+    const snrDb = estimateSnr(evidence);
     signal = classifySignal(
       evidence,
       activity,
