@@ -1,4 +1,2 @@
-import type { PanGestureConfig } from 'react-native-gesture-handler';
-
-/** A pan that leaves vertical drags to the scroll view around it. */
-export const SIDEWAYS_DRAG: PanGestureConfig = { activeOffsetX: [-4, 4] };
+/** An `activeOffsetX` that leaves vertical drags to the surrounding scroll view. */
+export const SIDEWAYS_DRAG_OFFSETS: [number, number] = [-4, 4];

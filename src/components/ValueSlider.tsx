@@ -10,7 +10,7 @@ import { clamp } from '@utils/Numbers';
 import { COLORS, MIN_TARGET_SIZE, RADIUS, TONES } from '@utils/Theme';
 
 import { useLayoutSize } from './hooks/useLayoutSize';
-import { SIDEWAYS_DRAG } from './Gestures';
+import { SIDEWAYS_DRAG_OFFSETS } from './Gestures';
 
 const THUMB_SIZE = 26;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -52,7 +52,7 @@ export default function ValueSlider({
 
   const gesture = useCompetingGestures(
     usePanGesture({
-      ...SIDEWAYS_DRAG,
+      activeOffsetX: SIDEWAYS_DRAG_OFFSETS,
       disableReanimated: true,
       onUpdate: event => onChange(getValueAt(event.x)),
       onDeactivate: event => commitValue(getValueAt(event.x)),

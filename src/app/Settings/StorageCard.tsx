@@ -29,6 +29,7 @@ async function describeStorage({ history, library }: Services) {
 export default function StorageCard() {
   const services = useServices();
   const { records } = useStore(services.history);
+  const libraryState = useStore(services.library);
   const [{ chartCount, description }, setStorage] = useState({
     chartCount: 0,
     description: 'Measuring…',
@@ -39,7 +40,7 @@ export default function StorageCard() {
     describeStorage(services).then(setStorage, () =>
       setStorage({ chartCount: 0, description: 'Couldn’t read the storage.' }),
     );
-  }, [services, records]);
+  }, [services, records, libraryState]);
 
   function deleteAllHistory() {
     setIsConfirming(false);

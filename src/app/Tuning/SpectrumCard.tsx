@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
-import { SIDEWAYS_DRAG } from '@components/Gestures';
+import { SIDEWAYS_DRAG_OFFSETS } from '@components/Gestures';
 import { useLayoutSize } from '@components/hooks/useLayoutSize';
 import { layout } from '@components/Layout';
 import SpectrumTrace from '@components/Spectrum/SpectrumTrace';
@@ -27,7 +27,7 @@ export default function SpectrumCard({ plotHeight }: SpectrumCardProps) {
     }
   }
   const gesture = usePanGesture({
-    ...SIDEWAYS_DRAG,
+    activeOffsetX: SIDEWAYS_DRAG_OFFSETS,
     disableReanimated: true,
     onBegin: event => moveCursor(event),
     onUpdate: event => moveCursor(event),
