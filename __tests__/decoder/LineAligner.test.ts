@@ -83,6 +83,16 @@ describe('slant', () => {
     expect(getResidualPixels(longChart, createSlant(ppm))).toBeLessThan(1);
   });
 
+  test('seen only in the first 200 lines of 1000 is withdrawn', () => {
+    const picture = drawStrokes(1000, lineIndex =>
+      lineIndex < 200 ? [500, 900].map(column => column + 0.1 * lineIndex) : [],
+    );
+    const slants = alignPicture(picture, false).map(([segment]) =>
+      Math.round(segment.slantPerKLines),
+    );
+    expect(slants).toEqual([100, 0]);
+  });
+
   test('is found from meridians where there is no margin', () => {
     expect(
       getResidualPixels(
@@ -168,6 +178,13 @@ describe('a jump', () => {
         createJump(100, BUFFER_PIXELS),
       ),
     ).toBeLessThan(1);
+  });
+
+  test('is found after a fade that hides it', () => {
+    const picture = displacePicture(chart, createJump(110, BUFFER_PIXELS));
+    picture.splice(80, 60, ...addPixelNoise(blankPage.slice(0, 60), 400));
+    const [alignment] = alignPicture(picture, true);
+    expect(getAlignmentShift(alignment, 140)).toBeCloseTo(-BUFFER_PIXELS, 0);
   });
 
   test('is found in a chart with a white margin', () => {

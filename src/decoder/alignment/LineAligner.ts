@@ -6,17 +6,13 @@ import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 import { createJumpDetector } from './JumpDetector';
 import { MAX_DRIFT_PIXELS, type Jump } from './JumpVerification';
 import { createSlantEstimator } from './SlantEstimator';
-import { isSignificantChange } from './SlopeConsensus';
-import type { SlopeSearch } from './SlopeSearch';
+import { createSlantTracker } from './SlantTracker';
 
 /** The ±300 ppm of the clocks, plus a margin for a stale stored rate. */
 const MAX_UNMEASURED_ERROR_PPM = 400;
 /** Bounds the error of a rate measured from few or fading phasing lines. */
 const MAX_MEASURED_ERROR_PPM = 40;
 const BAND_SPACING_LINES = 8;
-const MIN_ESTIMATE_INTERVAL_LINES = 32;
-/** An estimate's cost grows with the chart, so its interval does too. */
-const ESTIMATE_INTERVAL_CHART_FRACTION = 1 / 8;
 
 export interface LineAligner {
   /** Returns the chart's whole alignment if this line changed it. */
@@ -59,36 +55,22 @@ export function createLineAligner(isPhased: boolean): LineAligner {
     (maxErrorPpm * LINE_WIDTH_PIXELS) / 1e6,
     BAND_SPACING_LINES,
   );
+  const trackSlant = createSlantTracker(slantEstimator);
   const jumpDetector = createJumpDetector(isPhased);
   const jumps: Jump[] = [];
-  let search: SlopeSearch | null = null;
   let alignment: AlignmentSegment[] = [];
   let reportedAlignment = alignment;
   let pendingShiftPixels = 0;
   let slope = 0;
   let lineCount = 0;
-  let nextEstimateLineCount = MIN_ESTIMATE_INTERVAL_LINES;
 
-  function updateSlope(): void {
-    if (search === null && lineCount >= nextEstimateLineCount) {
-      search = slantEstimator.startSearch();
-      nextEstimateLineCount += Math.max(
-        MIN_ESTIMATE_INTERVAL_LINES,
-        ESTIMATE_INTERVAL_CHART_FRACTION * lineCount,
-      );
+  function setSlope(newSlope: number): void {
+    if (newSlope !== slope) {
+      slope = newSlope;
+      alignment = buildAlignment(slope, jumps);
+      // The uncorrected slant may have hidden a jump.
+      jumpDetector.rescanFrom(0);
     }
-    if (search === null || search.runStep()) {
-      return;
-    }
-    const estimate = search.getEstimate();
-    search = null;
-    if (estimate === null || !isSignificantChange(slope, estimate)) {
-      return;
-    }
-    slope = isSignificantChange(0, estimate) ? estimate.slope : 0;
-    // The uncorrected slant may have hidden a jump.
-    jumpDetector.rescanFrom(0);
-    alignment = buildAlignment(slope, jumps);
   }
 
   function addJump(jump: Jump): void {
@@ -107,7 +89,7 @@ export function createLineAligner(isPhased: boolean): LineAligner {
         jumpDetector.rescanFrom(jump.firstLine);
         pendingShiftPixels += unwrapShift(jump.shiftPixels);
       }
-      updateSlope();
+      setSlope(trackSlant(lineCount));
       const hasChanged = alignment !== reportedAlignment;
       reportedAlignment = alignment;
       return hasChanged ? alignment : null;

@@ -38,14 +38,17 @@ export function createSlopeSearch(
       Math.ceil(SLOPE_BIN_WIDTH / spacing),
     );
     let best = { slope: candidateSlope, pairCount: 0 };
-    function testSlope(slope: number) {
-      const pairCount = countCoincidences(rows, slope);
-      if (pairCount > best.pairCount) {
-        best = { slope, pairCount };
-      }
+    // Hermes shares a loop variable between closures, so `slope` is a parameter.
+    function scheduleTrial(slope: number) {
+      steps.push(() => {
+        const pairCount = countCoincidences(rows, slope);
+        if (pairCount > best.pairCount) {
+          best = { slope, pairCount };
+        }
+      });
     }
     for (let index = -radius; index <= radius; index++) {
-      steps.push(() => testSlope(candidateSlope + index * spacing));
+      scheduleTrial(candidateSlope + index * spacing);
     }
     steps.push(() =>
       straightEdges.push(...findStraightEdges(rows, best.slope)),

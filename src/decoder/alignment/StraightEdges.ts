@@ -25,7 +25,7 @@ const MIN_ROW_FRACTION = 0.15;
 /** A frame or a margin runs down most of the page; an isobar curves away. */
 const MIN_SPAN_FRACTION = 0.75;
 /** No isobar is straight for this long, so it suffices on a longer page. */
-const SUFFICIENT_SPAN_LINES = 300;
+export const SUFFICIENT_SPAN_LINES = 300;
 /** A row this far from the fitted line counts half. */
 const HALF_SCORE_RESIDUAL_PIXELS = 0.8;
 
