@@ -1,5 +1,4 @@
-import { utc } from '@date-fns/utc';
-import { addDays } from 'date-fns';
+import { addHours } from 'date-fns';
 
 import type {
   NotificationPayload,
@@ -7,7 +6,6 @@ import type {
   SchedulerPermission,
   TimerNotification,
 } from '@appTypes/Device';
-import type { Clock } from '@appTypes/Timer';
 import { Store } from '@services/Store';
 
 interface SchedulerState {
@@ -17,21 +15,7 @@ interface SchedulerState {
   displayed: TimerNotification[];
 }
 
-/** Returns the repeat that the system schedules after `notification` fires. */
-export function getNextRepeat(
-  notification: TimerNotification,
-  repeatClock: Clock,
-): TimerNotification | null {
-  if (notification.repeat === 'none') {
-    return null;
-  }
-  const fireAt = addDays(
-    notification.fireAt,
-    notification.repeat === 'daily' ? 1 : 7,
-    { in: repeatClock === 'utc' ? utc : undefined },
-  );
-  return { ...notification, fireAt: new Date(fireAt) };
-}
+const REPEAT_INTERVAL_HOURS = { daily: 24, weekly: 7 * 24 };
 
 function excludeId(notifications: TimerNotification[], id: string) {
   return notifications.filter(notification => notification.id !== id);
@@ -111,9 +95,12 @@ export class FakeNotificationScheduler
       pending: excludeId(pending, notification.id),
       displayed: [notification, ...excludeId(displayed, notification.id)],
     });
-    const nextRepeat = getNextRepeat(notification, this.repeatClock);
-    if (nextRepeat) {
-      this.addPending(nextRepeat);
+    const { fireAt, repeat } = notification;
+    if (repeat !== 'none') {
+      this.addPending({
+        ...notification,
+        fireAt: addHours(fireAt, REPEAT_INTERVAL_HOURS[repeat]),
+      });
     }
     await this.deliveryListener?.();
     return notification;

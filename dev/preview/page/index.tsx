@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { createRoot } from 'react-dom/client';
 
 import type { Preview } from '../phone/Preview';
+import NotificationPanel from './NotificationPanel';
 import PhoneControls from './PhoneControls';
 import RadioControls from './RadioControls';
 
@@ -27,6 +28,11 @@ function Page() {
           </>
         )}
       </aside>
+      {preview && (
+        <aside>
+          <NotificationPanel device={preview.device} />
+        </aside>
+      )}
     </main>
   );
 }

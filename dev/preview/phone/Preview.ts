@@ -20,6 +20,8 @@ declare global {
   }
 }
 
+const NOTIFICATION_POLL_INTERVAL_MS = 1000;
+
 function downloadFile(href: string, download: string) {
   Object.assign(document.createElement('a'), { href, download }).click();
 }
@@ -40,6 +42,11 @@ export async function createPreview() {
   };
   device.microphonePermission.hasAccess =
     new URLSearchParams(window.location.search).get('microphone') !== 'denied';
+
+  setInterval(
+    () => device.notificationScheduler.fireDueNotifications(),
+    NOTIFICATION_POLL_INTERVAL_MS,
+  );
 
   const services = createServices(device);
   services.reception.subscribe(({ isRunning }) =>

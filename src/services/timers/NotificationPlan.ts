@@ -10,6 +10,8 @@ import type { Clock, Timer } from '@appTypes/Timer';
 import { wrapUnsigned } from '@utils/Numbers';
 
 import { listOccurrences } from './Occurrences';
+import { convertToPhoneTime } from './PhoneTimeZone';
+import { formatTimeOfDay, getTimerName } from './TimerLabels';
 
 /** How far ahead daylight-saving changes are covered; longer than an ocean passage. */
 const HORIZON_WEEKS = 13;
@@ -33,9 +35,11 @@ export function countRequiredNotifications(timers: Timer[]): number {
 }
 
 function getMinuteOfDay(date: Date, clock: Clock): number {
-  return clock === 'utc'
-    ? date.getUTCHours() * minutesInHour + date.getUTCMinutes()
-    : date.getHours() * minutesInHour + date.getMinutes();
+  if (clock === 'utc') {
+    return date.getUTCHours() * minutesInHour + date.getUTCMinutes();
+  }
+  const phoneTime = convertToPhoneTime(date);
+  return phoneTime.getHours() * minutesInHour + phoneTime.getMinutes();
 }
 
 /** False if a daylight-saving change skips the time or falls inside the lead time. */
@@ -95,15 +99,14 @@ function planSeries(
 /** The text names no date and one clock, so that it stays true on each repeat. */
 function createNotification(trigger: Trigger): TimerNotification {
   const { id, fireAt, repeat, timer } = trigger;
-  const time = `${timer.timeOfDay}${timer.clock === 'utc' ? ' UTC' : ''}`;
   const instruction =
     timer.action === 'notifyAuto'
       ? 'Tap to start listening.'
       : 'Time to tune the radio.';
   return {
     id,
-    title: timer.label || 'Weather fax',
-    body: `Broadcast at ${time}. ${instruction}`,
+    title: getTimerName(timer),
+    body: `Broadcast at ${formatTimeOfDay(timer)}. ${instruction}`,
     fireAt,
     repeat,
     payload: { timerId: timer.id, token: uuid.v4() },

@@ -9,6 +9,8 @@ import { daysInWeek } from 'date-fns/constants';
 
 import type { TimerSchedule, TimerSettings } from '@appTypes/Timer';
 
+import { convertToInstant } from './PhoneTimeZone';
+
 export interface Occurrence {
   broadcastAt: Date;
   /** `leadMinutes` before `broadcastAt`, which can be on the previous day. */
@@ -24,7 +26,7 @@ export function getBroadcastTime(
   const date = [day.getFullYear(), day.getMonth(), day.getDate()] as const;
   return clock === 'utc'
     ? new Date(Date.UTC(...date, hours, minutes))
-    : new Date(...date, hours, minutes);
+    : convertToInstant(new Date(...date, hours, minutes));
 }
 
 function listBroadcastDays(

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Clock, TimerSettings } from '@appTypes/Timer';
 
 import { findNextOccurrence } from './Occurrences';
+import { convertToPhoneTime } from './PhoneTimeZone';
 import { timerSettingsSchema } from './TimerRecord';
 
 /** A number pad has no colon, and its decimal separator depends on the locale. */
@@ -19,12 +20,20 @@ export const typedTimeSchema = z
     text.replace(TIME_PATTERN, '$1:$2').padStart('HH:MM'.length, '0'),
   );
 
+/** Holds both `days` and `onceDate`, so that switching `isOnce` loses neither. */
+const fieldsSchema = timerSettingsSchema.extend({
+  timeOfDay: typedTimeSchema,
+  isOnce: z.boolean(),
+  onceDate: z.iso.date(),
+});
+
+export type TimerFormValues = z.input<typeof fieldsSchema>;
+
 /** Returns the current date on `clock` as YYYY-MM-DD. */
 export function getCurrentDate(clock: Clock): string {
-  return formatISO(Date.now(), {
-    representation: 'date',
-    in: clock === 'utc' ? utc : undefined,
-  });
+  const now = new Date();
+  const clockTime = clock === 'utc' ? utc(now) : convertToPhoneTime(now);
+  return formatISO(clockTime, { representation: 'date' });
 }
 
 /** Explains why `settings` would never fire; returns null if it would. */
@@ -54,30 +63,26 @@ function findScheduleIssue(settings: TimerSettings) {
   };
 }
 
-/** The form holds both `days` and `onceDate`, so that switching `isOnce` loses neither. */
-export const timerFormSchema = timerSettingsSchema
-  .extend({
-    timeOfDay: typedTimeSchema,
-    isOnce: z.boolean(),
-    onceDate: z.iso.date(),
-  })
-  .transform(({ isOnce, ...values }, context): TimerSettings => {
-    const settings = isOnce
-      ? { ...values, days: [] }
-      : { ...values, onceDate: null };
-    const issue = findScheduleIssue(settings);
-    if (issue) {
-      context.addIssue({ code: 'custom', ...issue });
-    }
-    return settings;
-  });
+export function convertToSettings({
+  isOnce,
+  ...values
+}: TimerFormValues): TimerSettings {
+  return isOnce ? { ...values, days: [] } : { ...values, onceDate: null };
+}
 
-export type TimerFormValues = z.input<typeof timerFormSchema>;
-
-export function createFormValues(settings: TimerSettings): TimerFormValues {
+export function convertToFormValues(settings: TimerSettings): TimerFormValues {
   return {
     ...settings,
     isOnce: settings.onceDate !== null,
     onceDate: settings.onceDate ?? getCurrentDate(settings.clock),
   };
 }
+
+export const timerFormSchema = fieldsSchema.transform((values, context) => {
+  const settings = convertToSettings(values);
+  const issue = findScheduleIssue(settings);
+  if (issue) {
+    context.addIssue({ code: 'custom', ...issue });
+  }
+  return settings;
+});

@@ -15,6 +15,7 @@ import {
   planNotifications,
 } from './NotificationPlan';
 import { findNextOccurrence } from './Occurrences';
+import { refreshTimeZone } from './PhoneTimeZone';
 import type { StoredTimers, TimerTable } from './TimerTable';
 
 export interface TimerState extends StoredTimers {
@@ -88,6 +89,7 @@ export class TimerService extends Store<TimerState> {
   reconcileTimers(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       try {
+        refreshTimeZone();
         this.setState({ ...(await this.table.readTimers()), isLoaded: true });
         const missingPermission = await this.scheduler.findMissingPermission();
         const now = new Date();
