@@ -24,7 +24,7 @@ export type MultipathEstimator = (
 ) => TwoPathChannel | null;
 
 const PROFILE_INTERVAL_FRAME_COUNT = 4;
-const DELAY_INTERVAL_FRAME_COUNT = 2;
+const DELAY_INTERVAL_FRAME_COUNT = 4;
 /** A steadier envelope holds no second path above about -20 dB. */
 const MIN_DISPERSION = 0.02;
 /** Noise reaches one of these two limits at a time, never both. */

@@ -40,12 +40,10 @@ export interface PathTracker {
   meanPower: number;
   /** Log-ratio of the time-reversed channel's residual to the tracked one's. */
   fitMargin: number;
-  /** Accumulated margin in favor of the time-reversed channel. */
-  reversalEvidence: number;
 }
 
 /** Each gain's change per frame, as a fraction of the mean power. */
-const PROCESS_VARIANCE = 0.01;
+const PROCESS_VARIANCE = 0.006;
 /** Errors in the source estimate are correlated, so a frame counts for fewer. */
 const INDEPENDENT_SAMPLE_COUNT = 170;
 /** Limiting hides the half of the noise that lies along the phase. */
@@ -57,12 +55,11 @@ const AVERAGING_GAIN = 0.05;
 /** An iteration covers under half the distance, so the first step is extended. */
 const OVER_RELAXATION_FACTOR = 2.7;
 
-const REVERSAL_MEMORY = 0.5;
 /** Scaled by the paths' imbalance: they exchange rank only while about equal. */
-const REVERSAL_THRESHOLD = 0.03;
+const REVERSAL_THRESHOLD = 0.04;
 
 const DELAY_PROBE_SAMPLE_COUNT = 0.25;
-const DELAY_GAIN = 0.5;
+const DELAY_GAIN = 0.8;
 const MAX_DELAY_STEP_SAMPLE_COUNT = 0.1;
 const MIN_DELAY_SAMPLE_COUNT = 1;
 
@@ -89,7 +86,6 @@ export function createPathTracker(
     noisePower: onePathResidualPower,
     meanPower: receivedPower,
     fitMargin: 0,
-    reversalEvidence: 0,
   };
 }
 
@@ -196,12 +192,9 @@ function testReversal(
     gains: reverseGains(prior.gains),
   });
   tracker.fitMargin = Math.log(reversed.residualPower / residualPower);
-  tracker.reversalEvidence =
-    REVERSAL_MEMORY * tracker.reversalEvidence - tracker.fitMargin;
   const imbalance = Math.abs(2 * computeOtherFraction(gains) - 1);
-  if (tracker.reversalEvidence > REVERSAL_THRESHOLD * imbalance) {
+  if (tracker.fitMargin < -REVERSAL_THRESHOLD * imbalance) {
     tracker.fit = reversed;
-    tracker.reversalEvidence *= -1;
   }
 }
 

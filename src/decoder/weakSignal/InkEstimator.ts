@@ -4,9 +4,11 @@ import { PIXEL_RATE_HZ } from '@utils/FaxFormat';
 import { clamp } from '@utils/Numbers';
 
 import type { BasebandBlock } from '../Baseband';
+import { runBackwardPass } from './BackwardPass';
+import { runForwardPass } from './ForwardPass';
 import {
   BINS_PER_BLACK_SAMPLE,
-  createTrellisSolver,
+  createStateWeights,
   type Trellis,
 } from './PhaseTrellis';
 
@@ -32,11 +34,12 @@ const MIN_PHASE_COUNT = 16;
 const MAX_PHASE_COUNT = 20;
 /** Limits one sample's evidence, so that a click or an echo cannot force a line. */
 const MAX_CONCENTRATION = 10;
-const GAIN = 0.7;
+/** Filtered noise fills about half the baseband, so samples are not independent. */
+const INDEPENDENT_SAMPLE_FRACTION = 0.5;
 
 /** Edge priors under white paper, and under ink, in the line above. */
 const FALL_UNDER_PAPER = 0.008;
-const FALL_UNDER_INK = 0.25;
+const FALL_UNDER_INK = 0.4;
 const RISE_UNDER_PAPER = 0.3;
 const RISE_UNDER_INK = 0.06;
 
@@ -46,15 +49,20 @@ function fillLikelihoods(
   { real, imaginary }: BasebandBlock,
   { whiteHz, signalPower, noisePower }: SignalModel,
 ): void {
-  const { atan2, cos, exp, hypot } = Math;
+  const { atan2, cos, exp, sqrt } = Math;
   const whiteStep = (2 * Math.PI * whiteHz) / PIXEL_RATE_HZ;
   const binAngle = (2 * Math.PI) / phaseCount;
   const recurrenceFactor = 2 * cos(binAngle);
-  const gain = (GAIN * 2 * Math.sqrt(signalPower)) / noisePower;
+  const gain =
+    (INDEPENDENT_SAMPLE_FRACTION * 2 * Math.sqrt(signalPower)) / noisePower;
   for (let index = 0; index < real.length; index++) {
-    const lag = whiteStep * index - atan2(imaginary[index], real[index]);
-    const unlimited = gain * hypot(real[index], imaginary[index]);
-    const concentration = unlimited / hypot(1, unlimited / MAX_CONCENTRATION);
+    const sampleReal = real[index];
+    const sampleImaginary = imaginary[index];
+    const lag = whiteStep * index - atan2(sampleImaginary, sampleReal);
+    const unlimited =
+      gain * sqrt(sampleReal * sampleReal + sampleImaginary * sampleImaginary);
+    const concentration =
+      unlimited < MAX_CONCENTRATION ? unlimited : MAX_CONCENTRATION;
     // The Chebyshev recurrence steps the cosine from bin to bin.
     let previous = concentration * cos(lag + binAngle);
     let current = concentration * cos(lag);
@@ -83,7 +91,8 @@ function fillEdgePriors(
 }
 
 export function createInkEstimator(sampleCount: number): InkEstimator {
-  const solveTrellis = createTrellisSolver(sampleCount * MAX_PHASE_COUNT);
+  const forward = createStateWeights(sampleCount * MAX_PHASE_COUNT);
+  const rowSums = new Float32Array(sampleCount);
   const trellis: Trellis = {
     phaseCount: MAX_PHASE_COUNT,
     likelihoods: new Float32Array(sampleCount * MAX_PHASE_COUNT),
@@ -101,7 +110,8 @@ export function createInkEstimator(sampleCount: number): InkEstimator {
     );
     fillLikelihoods(trellis, window, model);
     fillEdgePriors(trellis, inkAbove);
-    solveTrellis(trellis, ink);
+    runForwardPass(trellis, forward, rowSums);
+    runBackwardPass(trellis, forward, rowSums, ink);
     return ink;
   };
 }

@@ -15,7 +15,7 @@ export const LOOKAHEAD_SEGMENT_COUNT = 2;
 
 const SEGMENTS_PER_BLOCK = BLOCK_SAMPLE_COUNT / SEGMENT_SAMPLE_COUNT;
 /** Restores the edge slope that the trellis's coarse phase bins remove. */
-const SMOOTHING_TAP = 0.14;
+const SMOOTHING_TAP = 0.15;
 
 export interface LineChartDecoder {
   /**
