@@ -28,6 +28,7 @@ import {
   type PhasingTracker,
 } from './sync/PhasingTracker';
 import { createToneDetector } from './sync/ToneDetector';
+import { prepareToneInput } from './sync/ToneMeter';
 
 const START_TONE_SECONDS = { low: 5, normal: 3, high: 2 };
 const STOP_TONE_SECONDS = 3;
@@ -97,21 +98,13 @@ export function startAutoMode(environment: ModeEnvironment): ModeController {
 
   function detectTones(): void {
     const startPosition = position - BLOCK_SAMPLE_COUNT;
-    const brightness = plainBrightness.readSamples(
+    const input = prepareToneInput(
+      plainBrightness.readSamples(startPosition, BLOCK_SAMPLE_COUNT),
       startPosition,
-      BLOCK_SAMPLE_COUNT,
     );
     const startSeconds = START_TONE_SECONDS[environment.getToneSensitivity()];
-    const startOnset = startTone.processBlock(
-      brightness,
-      startPosition,
-      startSeconds,
-    );
-    const stopOnset = stopTone.processBlock(
-      brightness,
-      startPosition,
-      STOP_TONE_SECONDS,
-    );
+    const startOnset = startTone.processBlock(input, startSeconds);
+    const stopOnset = stopTone.processBlock(input, STOP_TONE_SECONDS);
     if (startOnset !== null) {
       endChart('nextChart', carrier.getLastPositionBefore(startOnset));
       startSearch('phasing');

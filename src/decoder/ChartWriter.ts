@@ -31,10 +31,11 @@ export interface ChartWriter {
 
 export function createChartWriter(
   brightness: SampleHistory,
-  { clock, isFromPhasing }: ChartTiming,
+  timing: ChartTiming,
   emitEvent: EmitEvent,
 ): ChartWriter {
-  const aligner = createLineAligner(isFromPhasing);
+  const aligner = createLineAligner(timing.isFromPhasing);
+  const clock = { ...timing.clock };
   let lineCount = 0;
 
   function isFull(): boolean {
@@ -47,6 +48,7 @@ export function createChartWriter(
       lineCount++;
       emitEvent({ type: 'line', pixels });
       const alignment = aligner.addLine(pixels);
+      clock.startPosition += aligner.takeClockShift();
       if (alignment) {
         emitEvent({ type: 'alignment', alignment });
       }

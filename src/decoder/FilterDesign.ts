@@ -22,7 +22,7 @@ const BESSEL_TERM_COUNT = 12;
 const POLYPHASE_BETA = 5;
 const POLYPHASE_LENGTH_FACTOR = 3.2;
 /** Keeps the error of rounding to the nearest phase below the stopband level. */
-const PHASE_COUNT = 256;
+export const PHASE_COUNT = 256;
 
 function computeBesselI0(argument: number): number {
   let term = 1;

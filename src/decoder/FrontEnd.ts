@@ -5,8 +5,8 @@ import { CENTER_HZ } from '@utils/FaxFormat';
 import { BLOCK_SAMPLE_COUNT, type BasebandBlock } from './Baseband';
 import { mixDown } from './Mixer';
 import { createAnalyticFilter } from './resampling/AnalyticFilter';
-import { createAudioRateConverter } from './resampling/AudioRateConverter';
-import { concatenateSamples } from './resampling/Resampler';
+import { concatenateSamples } from './resampling/PolyphaseInput';
+import { createResampler } from './resampling/Resampler';
 
 /** 20 dB above full scale: only a corrupt buffer exceeds it. */
 const MAX_VALID_POWER = 100;
@@ -38,7 +38,7 @@ export function createFrontEnd(
   inputRateHz: number,
   sampleRateHz: number,
 ): FrontEnd {
-  const convertRate = createAudioRateConverter(inputRateHz, sampleRateHz);
+  const resampleAudio = createResampler(inputRateHz, sampleRateHz);
   const filterAudio = createAnalyticFilter(sampleRateHz);
   let pendingReal: Float32Array = new Float32Array(0);
   let pendingImaginary: Float32Array = new Float32Array(0);
@@ -55,7 +55,7 @@ export function createFrontEnd(
   }
 
   function processAudio(samples: Float32Array): BasebandBlock[] {
-    const analytic = filterAudio(convertRate(samples));
+    const analytic = filterAudio(resampleAudio(samples));
     pendingReal = concatenateSamples(pendingReal, analytic.real);
     pendingImaginary = concatenateSamples(pendingImaginary, analytic.imaginary);
     const blocks: BasebandBlock[] = [];

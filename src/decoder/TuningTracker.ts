@@ -1,6 +1,7 @@
 'worklet';
 
 import { clamp } from '@utils/Numbers';
+import { appendToHistory } from '@utils/Series';
 import { computeMedian } from '@utils/Statistics';
 
 /** Beyond this, the receiver's own filter cuts off the white tone. */
@@ -23,12 +24,12 @@ export interface TuningTracker {
  * signal before the tuning mixer, so there is no feedback loop to diverge.
  */
 export function createTuningTracker(): TuningTracker {
-  let estimatesHz: number[] = [];
+  const estimatesHz: number[] = [];
   let offsetHz = 0;
   let averagedCount = 0;
 
   function addEstimate(estimateHz: number): void {
-    estimatesHz = [...estimatesHz, estimateHz].slice(-MEDIAN_ESTIMATE_COUNT);
+    appendToHistory(estimatesHz, estimateHz, MEDIAN_ESTIMATE_COUNT);
     if (estimatesHz.length < MIN_ESTIMATE_COUNT) {
       return;
     }

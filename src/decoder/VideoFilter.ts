@@ -9,9 +9,9 @@ import {
 } from './SymmetricFilter';
 
 /** Keeps half the contrast of a one-pixel line; nothing smooths more. */
-const NOISY = { snrDb: 12, near: 0.27, middle: 0.01, far: -0.02 };
+const NOISY = { snrDb: 12, near: 0.27, middle: 0.04, far: -0.02 };
 /** Flat to a quarter of the pixel rate, with a null at half of it. */
-const TYPICAL = { snrDb: 24, near: 0.27, middle: -0.08, far: -0.02 };
+const TYPICAL = { snrDb: 25, near: 0.29, middle: -0.03, far: -0.04 };
 /** Restores the detail that the receiver's filter and the channel filter cut. */
 const CLEAN = { snrDb: 34, near: -0.03, middle: -0.05, far: 0 };
 const BYPASS_TAPS = { near: 0, middle: 0, far: 0 };

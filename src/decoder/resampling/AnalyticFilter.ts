@@ -2,16 +2,19 @@
 
 import { PIXEL_RATE_HZ } from '@utils/FaxFormat';
 
-import type { BasebandBlock } from '../Baseband';
-import { designPolyphaseBank } from '../FilterDesign';
-import { MAX_AUDIO_HZ } from './AudioRateConverter';
-import { createResampler } from './Resampler';
+import { type BasebandBlock, createBasebandBlock } from '../Baseband';
+import { designPolyphaseBank, PHASE_COUNT } from '../FilterDesign';
+import { createPolyphaseInput } from './PolyphaseInput';
+import { MAX_AUDIO_HZ } from './Resampler';
 
 /** The lower edge of a sideband receiver's audio. */
 const MIN_AUDIO_HZ = 300;
 const AUDIO_CENTER_HZ = (MIN_AUDIO_HZ + MAX_AUDIO_HZ) / 2;
-/** The widest transition that keeps the edges of the audio band within 0.3 dB. */
-const TRANSITION_HZ = 1200;
+/**
+ * About the center: the shortest filter that is flat within 0.5 dB over the
+ * audio band and rejects the mirror image of everything above 950 Hz.
+ */
+const SHAPE = { cutoffHz: 1850, transitionHz: 1500 };
 
 /**
  * Creates a complex band-pass (a Hilbert pair) that keeps the positive audio
@@ -20,16 +23,39 @@ const TRANSITION_HZ = 1200;
 export function createAnalyticFilter(
   rateHz: number,
 ): (samples: Float32Array) => BasebandBlock {
-  const [filterReal, filterImaginary] = [Math.cos, Math.sin].map(wave => {
-    const bank = designPolyphaseBank(
-      { rateHz, cutoffHz: PIXEL_RATE_HZ / 2, transitionHz: TRANSITION_HZ },
+  const [realBank, imaginaryBank] = [Math.cos, Math.sin].map(wave =>
+    designPolyphaseBank(
+      { ...SHAPE, rateHz },
       // The factor 2 gives a full-scale sine wave the magnitude 1.
       lagSeconds => 2 * wave(2 * Math.PI * AUDIO_CENTER_HZ * lagSeconds),
-    );
-    return createResampler(rateHz, PIXEL_RATE_HZ, bank);
-  });
-  return samples => ({
-    real: filterReal(samples),
-    imaginary: filterImaginary(samples),
-  });
+    ),
+  );
+  const readInput = createPolyphaseInput(
+    rateHz,
+    PIXEL_RATE_HZ,
+    realBank[0].length,
+  );
+
+  return samples => {
+    const tapCount = realBank[0].length;
+    const { input, startPosition, outputCount } = readInput(samples);
+    const { real, imaginary } = createBasebandBlock(outputCount);
+    for (let index = 0; index < outputCount; index++) {
+      const exactStart = (startPosition + index * rateHz) / PIXEL_RATE_HZ;
+      const start = exactStart | 0;
+      const phase = ((exactStart - start) * PHASE_COUNT + 0.5) | 0;
+      const realTaps = realBank[phase];
+      const imaginaryTaps = imaginaryBank[phase];
+      let realSum = 0;
+      let imaginarySum = 0;
+      for (let tap = 0; tap < tapCount; tap++) {
+        const sample = input[start + tap];
+        realSum += realTaps[tap] * sample;
+        imaginarySum += imaginaryTaps[tap] * sample;
+      }
+      real[index] = realSum;
+      imaginary[index] = imaginarySum;
+    }
+    return { real, imaginary };
+  };
 }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { concatenateSamples, type RateConverter } from './Resampler';
+import { concatenateSamples } from './PolyphaseInput';
 
 /**
  * Taps at distances 1, 3 and 5 from the center of an 11-tap equiripple
@@ -9,14 +9,17 @@ import { concatenateSamples, type RateConverter } from './Resampler';
 const NEAR_TAP = 0.3023;
 const MIDDLE_TAP = -0.0652;
 const FAR_TAP = 0.014;
+const RADIUS = 5;
 
 /** Halves the sample rate at a fraction of the cost of the general resampler. */
-export function createHalfBandDecimator(): RateConverter {
-  let pending: Float32Array = new Float32Array(5);
+export function createHalfBandDecimator(): (
+  samples: Float32Array,
+) => Float32Array {
+  let pending: Float32Array = new Float32Array(RADIUS);
 
   return samples => {
     const input = concatenateSamples(pending, samples);
-    const outputCount = Math.max(0, (input.length - 9) >> 1);
+    const outputCount = Math.max(0, Math.ceil(input.length / 2) - RADIUS);
     const output = new Float32Array(outputCount);
     // The delay line is held in locals, which Hermes reads faster than arrays.
     let farBefore = input[0];
@@ -24,8 +27,12 @@ export function createHalfBandDecimator(): RateConverter {
     let nearBefore = input[4];
     let nearAfter = input[6];
     let middleAfter = input[8];
-    for (let index = 0, center = 5; index < outputCount; index++, center += 2) {
-      const farAfter = input[center + 5];
+    for (
+      let index = 0, center = RADIUS;
+      index < outputCount;
+      index++, center += 2
+    ) {
+      const farAfter = input[center + RADIUS];
       output[index] =
         0.5 * input[center] +
         NEAR_TAP * (nearBefore + nearAfter) +

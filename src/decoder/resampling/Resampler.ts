@@ -1,52 +1,70 @@
 'worklet';
 
+import { designPolyphaseBank, PHASE_COUNT } from '../FilterDesign';
+import { createHalfBandDecimator } from './HalfBandDecimator';
+import { createPolyphaseInput } from './PolyphaseInput';
+
+/** The upper edge of a sideband receiver's audio. */
+export const MAX_AUDIO_HZ = 3000;
+/** Below this output rate the half-band filter's aliases reach the audio band. */
+const MIN_HALVED_RATE_HZ = 11025;
+/** Bounds the filter length for rates that barely hold the audio band. */
+const MIN_TRANSITION_HZ = 600;
+
 /**
- * A streaming converter. Output sample 0 is simultaneous with input sample 0,
- * and the output does not depend on how the input is split into buffers.
+ * Output sample 0 is simultaneous with input sample 0, and the output does not
+ * depend on how the input is split into buffers.
  */
-export type RateConverter = (samples: Float32Array) => Float32Array;
+export type Resampler = (samples: Float32Array) => Float32Array;
 
-export function concatenateSamples(
-  first: Float32Array,
-  second: Float32Array,
-): Float32Array {
-  const joined = new Float32Array(first.length + second.length);
-  joined.set(first);
-  joined.set(second, first.length);
-  return joined;
-}
-
-/** Creates a polyphase resampler; `bank` is laid out by `designPolyphaseBank`. */
-export function createResampler(
+function createPolyphaseResampler(
   inputRateHz: number,
   outputRateHz: number,
-  bank: Float64Array[],
-): RateConverter {
-  let pending: Float32Array = new Float32Array(bank[0].length / 2 - 1);
-  // In units of 1 / outputRateHz input samples, so that it never drifts.
-  let nextPosition = 0;
+): Resampler {
+  const lowerRateHz = Math.min(inputRateHz, outputRateHz);
+  const bank = designPolyphaseBank({
+    rateHz: inputRateHz,
+    cutoffHz: lowerRateHz / 2,
+    transitionHz: Math.max(MIN_TRANSITION_HZ, lowerRateHz - 2 * MAX_AUDIO_HZ),
+  });
+  const readInput = createPolyphaseInput(
+    inputRateHz,
+    outputRateHz,
+    bank[0].length,
+  );
 
   return samples => {
     const tapCount = bank[0].length;
-    const phaseCount = bank.length - 1;
-    const input = concatenateSamples(pending, samples);
-    const endPosition = (input.length - tapCount + 1) * outputRateHz;
-    const outputCount = Math.ceil((endPosition - nextPosition) / inputRateHz);
-    const output = new Float32Array(Math.max(0, outputCount));
-    let position = nextPosition;
+    const { input, startPosition, outputCount } = readInput(samples);
+    const output = new Float32Array(outputCount);
     for (let index = 0; index < outputCount; index++) {
-      const exactStart = position / outputRateHz;
+      const exactStart = (startPosition + index * inputRateHz) / outputRateHz;
       const start = exactStart | 0;
-      const taps = bank[((exactStart - start) * phaseCount + 0.5) | 0];
+      const taps = bank[((exactStart - start) * PHASE_COUNT + 0.5) | 0];
       let sum = 0;
       for (let tap = 0; tap < tapCount; tap++) {
         sum += taps[tap] * input[start + tap];
       }
       output[index] = sum;
-      position += inputRateHz;
     }
-    pending = input.subarray(Math.floor(position / outputRateHz));
-    nextPosition = position % outputRateHz;
     return output;
   };
+}
+
+/** Converts between any two rates, preserving audio up to `MAX_AUDIO_HZ`. */
+export function createResampler(
+  inputRateHz: number,
+  outputRateHz: number,
+): Resampler {
+  const stages: Resampler[] = [];
+  let rateHz = inputRateHz;
+  while (rateHz / 2 >= Math.max(outputRateHz, MIN_HALVED_RATE_HZ)) {
+    stages.push(createHalfBandDecimator());
+    rateHz /= 2;
+  }
+  if (rateHz !== outputRateHz) {
+    stages.push(createPolyphaseResampler(rateHz, outputRateHz));
+  }
+  return samples =>
+    stages.reduce((input, resample) => resample(input), samples);
 }

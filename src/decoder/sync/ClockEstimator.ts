@@ -3,14 +3,20 @@
 import { wrapSigned } from '@utils/Numbers';
 import { computeMedian } from '@utils/Statistics';
 
-import type { LineClock } from '../LineClock';
+import { convertSamplesPerLineToPpm, type LineClock } from '../LineClock';
 import { COHERENT_PERIOD_SAMPLES } from './CoherentTiming';
 import { fitCommonSlope, type Point, type SlopeFit } from './SlopeFit';
 
 /** 1 ppm: 2 pixels over a chart of 1200 lines. */
 const MAX_TRUSTED_ERROR_SAMPLES_PER_LINE = 0.0018;
+/** 0.5 ppm: the carrier phase of a fading channel never follows a line so well. */
+const MAX_STATIC_ERROR_SAMPLES_PER_LINE = 0.0009;
+/** Fading makes the carrier phase walk, which its standard error understates. */
+const MAX_COHERENT_ERROR_RATIO = 0.2;
+/** No clock is this far off, so such a fit has failed. */
+const MAX_CLOCK_ERROR_PPM = 500;
 /** A difference of more standard errors than this is taken as real. */
-const SIGNIFICANT_ERROR_COUNT = 3;
+const SIGNIFICANT_ERROR_COUNT = 2.5;
 /** Over fewer lines, slow fading cannot be told from a clock error. */
 const MIN_TRUSTED_LINE_COUNT = 20;
 /** Low enough that one static crash cannot slip the unwrapping by a period. */
@@ -21,6 +27,7 @@ const EDGE_LINE_COUNT = 30;
 /** Two measurements of where the middle of one phasing line lies. */
 export interface LineTiming {
   lineIndex: number;
+  widthPixels: number;
   /** From the brightness of the pulse. */
   position: number;
   /** From the carrier phase; see `measureCoherentPosition`. */
@@ -50,6 +57,18 @@ function unwrapCoherentPositions(
   });
 }
 
+/**
+ * When one tone fades, the echo of the other delays the transition to it. That
+ * changes the pulse's width, and delays its center by half of the change.
+ */
+function removeEchoDelays(timings: LineTiming[]): Point[] {
+  const usualWidth = computeMedian(timings.map(timing => timing.widthPixels));
+  return timings.map(({ lineIndex, position, widthPixels }) => ({
+    x: lineIndex,
+    y: position - Math.abs(widthPixels - usualWidth) / 2,
+  }));
+}
+
 function isConsistent(fit: SlopeFit, samplesPerLine: number): boolean {
   return (
     Math.abs(fit.slope - samplesPerLine) <=
@@ -59,17 +78,17 @@ function isConsistent(fit: SlopeFit, samplesPerLine: number): boolean {
 
 /** The carrier phase is the better clock in noise and the worse one in fading. */
 function fitLineLength(runs: LineTiming[][]): SlopeFit {
-  const brightnessFit = fitCommonSlope(
-    runs.map(run =>
-      run.map(({ lineIndex, position }) => ({ x: lineIndex, y: position })),
-    ),
-  );
+  const brightnessFit = fitCommonSlope(runs.map(removeEchoDelays));
   const coherentFit = fitCommonSlope(
     runs.map(run => unwrapCoherentPositions(run, brightnessFit.slope)),
   );
+  const isChannelStatic =
+    coherentFit.standardError <= MAX_STATIC_ERROR_SAMPLES_PER_LINE;
   const isCoherentBetter =
-    Number.isFinite(brightnessFit.standardError) &&
-    coherentFit.standardError < brightnessFit.standardError;
+    isChannelStatic ||
+    (coherentFit.standardError <
+      MAX_COHERENT_ERROR_RATIO * brightnessFit.standardError &&
+      isConsistent(brightnessFit, coherentFit.slope));
   return isCoherentBetter ? coherentFit : brightnessFit;
 }
 
@@ -85,10 +104,11 @@ export function estimateClock(
   const isTrusted =
     fit.standardError <= MAX_TRUSTED_ERROR_SAMPLES_PER_LINE &&
     runs.flat().length >= MIN_TRUSTED_LINE_COUNT;
+  const overridesAssumedRate =
+    !isConsistent(fit, assumedSamplesPerLine) &&
+    Math.abs(convertSamplesPerLineToPpm(fit.slope)) <= MAX_CLOCK_ERROR_PPM;
   const samplesPerLine =
-    !isTrusted && isConsistent(fit, assumedSamplesPerLine)
-      ? assumedSamplesPerLine
-      : fit.slope;
+    isTrusted || overridesAssumedRate ? fit.slope : assumedSamplesPerLine;
   const startPosition = computeMedian(
     runs[runs.length - 1]
       .slice(-EDGE_LINE_COUNT)

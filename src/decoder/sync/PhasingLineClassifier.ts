@@ -1,8 +1,9 @@
 'worklet';
 
+import { appendToHistory, getQuantile } from '@utils/Series';
 import { computeMedian } from '@utils/Statistics';
 
-import type { LineProfile } from './LineProfile';
+import { type LineProfile, measureRoughness } from './LineProfile';
 import {
   findPulse,
   getTolerancePixels,
@@ -12,70 +13,120 @@ import { hasPictureDetail } from './PictureDetail';
 
 /** The reference follows the tuning and the echo equalizer as they settle. */
 const REFERENCE_PULSE_COUNT = 15;
-/** On a quiet signal; noise moves a level toward gray by about its roughness. */
+/** Widths may vary as much as they have so far, rare outliers aside. */
+const WIDTH_ERROR_QUANTILE = 0.8;
+/** On a quiet signal; noise adds a shift toward gray that grows with roughness. */
 const LEVEL_TOLERANCE = 0.1;
-/** A line that is this much rougher than the reference may be in a fade. */
-const FADE_ROUGHNESS_INCREASE = 0.06;
+const LEVEL_SHIFT_PER_ROUGHNESS = 1.3;
 /** Noise turns a line mid-gray at most, never the opposite color. */
 const OPPOSITE_COLOR_MARGIN = 0.15;
+/** These columns lie inside the pulse in every pattern. */
+const PULSE_INTERIOR_COLUMNS = [2, 40] as const;
+/** Three standard deviations of the roughness of those columns at 0 dB SNR. */
+const FADE_ROUGHNESS_DIFFERENCE = 0.12;
+
+/** Why a line was not accepted as phasing. */
+export type Mismatch =
+  /** Its gray level rules phasing out. */
+  | 'picture'
+  /** It has no detail, and a fade has hit one or both of its tones. */
+  | 'faded'
+  /** Either a picture that resembles phasing, or phasing that is disturbed. */
+  | 'ambiguous';
 
 export type PhasingVerdict =
-  | { kind: 'phasing'; pulse: PhasingPulse }
-  | { kind: 'picture' }
-  /** Either a picture that resembles phasing, or phasing that is disturbed. */
-  | { kind: 'ambiguous' };
+  { kind: 'phasing'; pulse: PhasingPulse } | { kind: Mismatch };
+
+function getWidthError({ widthPixels, pattern }: PhasingPulse): number {
+  return Math.abs(widthPixels - pattern.widthPixels);
+}
 
 function summarizePulses(pulses: PhasingPulse[]) {
   return {
+    pattern: pulses[0].pattern,
+    edgeColumn: 0,
     widthPixels: computeMedian(pulses.map(pulse => pulse.widthPixels)),
     backgroundLevel: computeMedian(pulses.map(pulse => pulse.backgroundLevel)),
-    roughness: computeMedian(pulses.map(pulse => pulse.line.roughness)),
+    widthError: getQuantile(pulses.map(getWidthError), WIDTH_ERROR_QUANTILE),
+    meanLevel: computeMedian(pulses.map(pulse => pulse.line.meanLevel)),
   };
 }
 
-/** Creates a classifier that compares each line with the phasing before it. */
+function isSelectivelyFaded(line: LineProfile): boolean {
+  const pulseRoughness = measureRoughness(
+    line.pixels.subarray(...PULSE_INTERIOR_COLUMNS),
+  );
+  return Math.abs(pulseRoughness - line.roughness) > FADE_ROUGHNESS_DIFFERENCE;
+}
+
+/**
+ * Creates a classifier that compares each line with the phasing before it.
+ * The lines must begin at the picture's edge.
+ */
 export function createPhasingLineClassifier(
   lockPulses: PhasingPulse[],
-): (line: LineProfile) => PhasingVerdict {
+): (line: LineProfile, hasCarrier: boolean) => PhasingVerdict {
   const { pattern } = lockPulses[0];
-  let pulses = lockPulses;
+  const pulses = lockPulses.slice(-REFERENCE_PULSE_COUNT);
   let reference = summarizePulses(pulses);
   let previousLine: LineProfile | null = null;
 
+  function getLevelTolerance({ roughness }: LineProfile): number {
+    return LEVEL_TOLERANCE + LEVEL_SHIFT_PER_ROUGHNESS * roughness;
+  }
+
   function matchesReference(pulse: PhasingPulse): boolean {
-    const widthErrorIncrease =
-      Math.abs(pulse.widthPixels - pattern.widthPixels) -
-      Math.abs(reference.widthPixels - pattern.widthPixels);
-    const levelError =
+    const contrastLoss =
       pattern.polarity * (pulse.backgroundLevel - reference.backgroundLevel);
     return (
-      widthErrorIncrease <= getTolerancePixels(pulse) &&
-      levelError <= LEVEL_TOLERANCE + pulse.line.roughness &&
-      !(previousLine && hasPictureDetail(pulse, previousLine))
+      getWidthError(pulse) <=
+        reference.widthError + getTolerancePixels(pulse) &&
+      contrastLoss <= getLevelTolerance(pulse.line)
     );
   }
 
-  function isClearlyPicture(
-    line: LineProfile,
-    pulse: PhasingPulse | null,
-  ): boolean {
-    const isQuiet =
-      line.roughness < reference.roughness + FADE_ROUGHNESS_INCREASE;
+  function hasPictureLevel(line: LineProfile, hasCarrier: boolean): boolean {
     const hasOppositeColor =
-      pattern.polarity * (computeMedian(line.cellLevels) - 0.5) >
-      OPPOSITE_COLOR_MARGIN;
-    return pulse === null && (isQuiet || hasOppositeColor);
+      pattern.polarity * (line.meanLevel - 0.5) > OPPOSITE_COLOR_MARGIN;
+    const levelChange = Math.abs(line.meanLevel - reference.meanLevel);
+    return (
+      hasOppositeColor || (hasCarrier && levelChange > getLevelTolerance(line))
+    );
   }
 
-  return line => {
-    const pulse = findPulse(line, pattern);
-    const isPhasing = pulse !== null && matchesReference(pulse);
-    previousLine = line;
-    if (!isPhasing) {
-      return { kind: isClearlyPicture(line, pulse) ? 'picture' : 'ambiguous' };
+  function classifyLine(
+    line: LineProfile,
+    pulse: PhasingPulse | null,
+    hasCarrier: boolean,
+  ): PhasingVerdict {
+    if (!pulse && hasPictureLevel(line, hasCarrier)) {
+      return { kind: 'picture' };
     }
-    pulses = [...pulses, pulse].slice(-REFERENCE_PULSE_COUNT);
-    reference = summarizePulses(pulses);
-    return { kind: 'phasing', pulse };
+    if (
+      previousLine &&
+      hasPictureDetail(line, previousLine, pulse ?? reference)
+    ) {
+      return { kind: 'ambiguous' };
+    }
+    if (pulse && matchesReference(pulse)) {
+      return { kind: 'phasing', pulse };
+    }
+    return {
+      kind: !hasCarrier || isSelectivelyFaded(line) ? 'faded' : 'ambiguous',
+    };
+  }
+
+  return (line, hasCarrier) => {
+    const pulse = findPulse(line, pattern);
+    const verdict = classifyLine(line, pulse, hasCarrier);
+    previousLine = line;
+    if (pulse) {
+      appendToHistory(pulses, pulse, REFERENCE_PULSE_COUNT);
+    }
+    // A match shows that the rejected lines before it were phasing too.
+    if (verdict.kind === 'phasing') {
+      reference = summarizePulses(pulses);
+    }
+    return verdict;
   };
 }

@@ -20,12 +20,15 @@ export const PHASING_PATTERNS: PhasingPattern[] = [
   { polarity: 1, widthPixels: 0.5 * LINE_WIDTH_PIXELS, edgeFraction: 0 },
 ];
 
-export interface PhasingPulse {
+export interface PulseGeometry {
   pattern: PhasingPattern;
-  line: LineProfile;
   /** The picture's edge, within half a line of column 0. */
   edgeColumn: number;
   widthPixels: number;
+}
+
+export interface PhasingPulse extends PulseGeometry {
+  line: LineProfile;
   backgroundLevel: number;
 }
 

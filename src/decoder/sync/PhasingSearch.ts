@@ -100,7 +100,8 @@ export function createPhasingSearch(
     ).map(pulse => ({
       lineIndex,
       pulse,
-      hasDetail: previousLine !== null && hasPictureDetail(pulse, previousLine),
+      hasDetail:
+        previousLine !== null && hasPictureDetail(line, previousLine, pulse),
     }));
     previousLine = line;
     return found;

@@ -2,6 +2,7 @@
 
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 import { wrapSigned, wrapUnsigned } from '@utils/Numbers';
+import { computeSum } from '@utils/Statistics';
 
 import type { SignalHistories } from '../Demodulator';
 import { getLinePosition, isLineAvailable, sampleLine } from '../LineClock';
@@ -12,7 +13,10 @@ import {
 } from './ClockEstimator';
 import { measureCoherentPosition } from './CoherentTiming';
 import { createLineProfile } from './LineProfile';
-import { createPhasingLineClassifier } from './PhasingLineClassifier';
+import {
+  createPhasingLineClassifier,
+  type Mismatch,
+} from './PhasingLineClassifier';
 import { getTolerancePixels, type PhasingPulse } from './PhasingPulse';
 import { MAX_DRIFT_PIXELS_PER_LINE, type PhasingLock } from './PhasingSearch';
 
@@ -20,7 +24,11 @@ import { MAX_DRIFT_PIXELS_PER_LINE, type PhasingLock } from './PhasingSearch';
  * Phasing has ended after this many consecutive lines of one kind, or a
  * proportional mix. The lines are then read again as picture, so none is lost.
  */
-const END_LINE_COUNTS = { picture: 2, ambiguous: 16, noCarrier: 60 };
+const END_LINE_COUNTS: Record<Mismatch, number> = {
+  picture: 2,
+  ambiguous: 16,
+  faded: 60,
+};
 /** A pulse that has moved is followed once this many lines agree on it. */
 const JUMP_LINE_COUNT = 3;
 /** The share of a pulse's position error by which the next line is moved. */
@@ -35,6 +43,15 @@ export type PhasingTracker = (
   lastCarrierPosition: number,
 ) => ClockEstimate | null;
 
+/** Finds the split that best puts the faded lines before all the others. */
+function countLeadingFadedLines(mismatches: Mismatch[]): number {
+  const scores = [0];
+  mismatches.forEach((kind, index) => {
+    scores.push(scores[index] + (kind === 'faded' ? 1 : -1));
+  });
+  return scores.indexOf(Math.max(...scores));
+}
+
 export function createPhasingTracker(
   { baseband, plainBrightness }: SignalHistories,
   lock: PhasingLock,
@@ -45,7 +62,8 @@ export function createPhasingTracker(
   let jumpedLines: { edgeColumn: number; timing: LineTiming }[] = [];
   let lineIndex = 0;
   let phasingLineCount = 0;
-  let endEvidence = 0;
+  /** One entry for each line since the last phasing line. */
+  let mismatches: Mismatch[] = [];
 
   function measureTiming(pulse: PhasingPulse, offsetHz: number): LineTiming {
     const { pattern, widthPixels } = pulse;
@@ -57,6 +75,7 @@ export function createPhasingTracker(
     const [rise, fall] = pattern.polarity > 0 ? [start, end] : [end, start];
     return {
       lineIndex,
+      widthPixels,
       position: edgePosition + clock.samplesPerLine / 2,
       coherentPosition: measureCoherentPosition(baseband, rise, fall, offsetHz),
     };
@@ -89,17 +108,15 @@ export function createPhasingTracker(
 
   function processLine(offsetHz: number, lastCarrierPosition: number): void {
     const pixels = sampleLine(plainBrightness, clock, lineIndex);
-    const verdict = classifyLine(createLineProfile(pixels));
+    const hasCarrier =
+      lastCarrierPosition >= getLinePosition(clock, lineIndex + 0.5);
+    const verdict = classifyLine(createLineProfile(pixels), hasCarrier);
     if (verdict.kind === 'phasing' && followPulse(verdict.pulse, offsetHz)) {
       phasingLineCount = lineIndex + 1;
       jumpedLines = [];
-      endEvidence = 0;
-    } else if (lastCarrierPosition < getLinePosition(clock, lineIndex + 0.5)) {
-      endEvidence += 1 / END_LINE_COUNTS.noCarrier;
-    } else if (verdict.kind === 'picture') {
-      endEvidence += 1 / END_LINE_COUNTS.picture;
+      mismatches = [];
     } else {
-      endEvidence += 1 / END_LINE_COUNTS.ambiguous;
+      mismatches.push(verdict.kind === 'phasing' ? 'ambiguous' : verdict.kind);
     }
     lineIndex++;
   }
@@ -110,7 +127,11 @@ export function createPhasingTracker(
       measuredRuns.length > 0
         ? estimateClock(measuredRuns, clock.samplesPerLine)
         : { clock, isTrusted: false };
-    const startPosition = getLinePosition(estimate.clock, phasingLineCount);
+
+    const startPosition = getLinePosition(
+      estimate.clock,
+      phasingLineCount + countLeadingFadedLines(mismatches),
+    );
     return { ...estimate, clock: { ...estimate.clock, startPosition } };
   }
 
@@ -118,6 +139,9 @@ export function createPhasingTracker(
     while (isLineAvailable(plainBrightness, clock, lineIndex)) {
       processLine(offsetHz, lastCarrierPosition);
     }
+    const endEvidence = computeSum(
+      mismatches.map(kind => 1 / END_LINE_COUNTS[kind]),
+    );
     return endEvidence >= 1 ? estimatePictureClock() : null;
   };
 }

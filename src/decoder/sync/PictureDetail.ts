@@ -3,7 +3,7 @@
 import { computeDotProduct, computeMean } from '@utils/Statistics';
 
 import { CELL_COUNT, CELL_PIXEL_COUNT, type LineProfile } from './LineProfile';
-import type { PhasingPulse } from './PhasingPulse';
+import type { PulseGeometry } from './PhasingPulse';
 
 /** A cabin's echo disturbs the 75 ms after each transition of the pulse. */
 const ECHO_CELL_COUNT = 30;
@@ -15,7 +15,7 @@ const MIN_DETAIL_VARIANCE = 0.0012;
 const MIN_SIGNIFICANCE = 2.5;
 
 /** Returns the cells outside the pulse, less their mean. */
-function readBackground(line: LineProfile, pulse: PhasingPulse): Float32Array {
+function readBackground(line: LineProfile, pulse: PulseGeometry): Float32Array {
   const { edgeColumn, widthPixels, pattern } = pulse;
   const endColumn = edgeColumn + (1 - pattern.edgeFraction) * widthPixels;
   const firstCell = Math.ceil(endColumn / CELL_PIXEL_COUNT) + ECHO_CELL_COUNT;
@@ -32,15 +32,16 @@ function readBackground(line: LineProfile, pulse: PhasingPulse): Float32Array {
 }
 
 /**
- * Whether the pulse's line has marks that continue from `previousLine`. This
+ * Whether `line` has marks that continue from `previousLine`. This
  * tells a picture with a margin bar from phasing with noise, static or fades,
  * which do not repeat from line to line.
  */
 export function hasPictureDetail(
-  pulse: PhasingPulse,
+  line: LineProfile,
   previousLine: LineProfile,
+  pulse: PulseGeometry,
 ): boolean {
-  const current = readBackground(pulse.line, pulse);
+  const current = readBackground(line, pulse);
   const previous = readBackground(previousLine, pulse);
   const cellCount = current.length;
   const covariance = computeDotProduct(current, previous) / cellCount;

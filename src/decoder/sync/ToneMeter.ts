@@ -9,32 +9,76 @@ import { BLOCK_SAMPLE_COUNT } from '../Baseband';
 export const TONE_CELL_SAMPLE_COUNT = 32;
 /** Amplitude of the fundamental of a square wave between 0 and 1. */
 const SQUARE_WAVE_FUNDAMENTAL = 2 / Math.PI;
+/** From mid-gray. Limits the clicks that dominate the noise of a weak signal. */
+const MAX_DEVIATION = 0.75;
+
+/** One block of brightness, prepared once for the meters of both tones. */
+export interface ToneInput {
+  startPosition: number;
+  deviations: Float32Array;
+  variance: number;
+}
 
 export interface ToneReading {
   /** Amplitude over the block, where a black and white square wave is 1. */
   strength: number;
-  /** In radians; constant from block to block for a tone exactly on frequency. */
+  /** The share of the block's variance that the tone accounts for. */
+  purity: number;
+  /** In cycles; constant from block to block for a tone exactly on frequency. */
   phase: number;
   /** The strength of each cell of the block, in phase with the whole block. */
   cellStrengths: number[];
 }
 
-/** Measures one block of `brightness` that begins at `startPosition`. */
-export type ToneMeter = (
+export function prepareToneInput(
   brightness: Float32Array,
   startPosition: number,
-) => ToneReading;
+): ToneInput {
+  const deviations = new Float32Array(BLOCK_SAMPLE_COUNT);
+  let sum = 0;
+  let squareSum = 0;
+  for (let index = 0; index < BLOCK_SAMPLE_COUNT; index++) {
+    let deviation = brightness[index] - 0.5;
+    if (deviation > MAX_DEVIATION) {
+      deviation = MAX_DEVIATION;
+    } else if (deviation < -MAX_DEVIATION) {
+      deviation = -MAX_DEVIATION;
+    }
+    deviations[index] = deviation;
+    sum += deviation;
+    squareSum += deviation * deviation;
+  }
+  const variance =
+    squareSum / BLOCK_SAMPLE_COUNT - (sum / BLOCK_SAMPLE_COUNT) ** 2;
+  return { startPosition, deviations, variance };
+}
 
-export function createToneMeter(toneHz: number): ToneMeter {
-  const phaseStep = (2 * Math.PI * toneHz) / PIXEL_RATE_HZ;
+/** Returns a block of `wave` with no mean in any cell, so that gray level cannot leak in. */
+function createReferenceWave(
+  wave: (angle: number) => number,
+  toneHz: number,
+): Float32Array {
   const scale = 2 / TONE_CELL_SAMPLE_COUNT / SQUARE_WAVE_FUNDAMENTAL;
-  const [cosines, sines] = [Math.cos, Math.sin].map(wave =>
-    new Float32Array(BLOCK_SAMPLE_COUNT).map(
-      (_value, index) => scale * wave(phaseStep * index),
-    ),
+  const values = new Float32Array(BLOCK_SAMPLE_COUNT).map(
+    (_value, index) =>
+      scale * wave((2 * Math.PI * toneHz * index) / PIXEL_RATE_HZ),
   );
+  return values.map((value, index) => {
+    const start = index - (index % TONE_CELL_SAMPLE_COUNT);
+    return (
+      value -
+      computeMean(values.subarray(start, start + TONE_CELL_SAMPLE_COUNT))
+    );
+  });
+}
 
-  return (brightness, startPosition) => {
+export function createToneMeter(
+  toneHz: number,
+): (input: ToneInput) => ToneReading {
+  const cosines = createReferenceWave(Math.cos, toneHz);
+  const sines = createReferenceWave(Math.sin, toneHz);
+
+  return ({ startPosition, deviations, variance }) => {
     const cellReals: number[] = [];
     const cellImaginaries: number[] = [];
     for (
@@ -46,9 +90,7 @@ export function createToneMeter(toneHz: number): ToneMeter {
       let cellReal = 0;
       let cellImaginary = 0;
       for (let index = start; index < end; index++) {
-        const level = brightness[index];
-        // Clamping removes the clicks that dominate a weak signal's noise.
-        const deviation = (level < 0 ? 0 : level > 1 ? 1 : level) - 0.5;
+        const deviation = deviations[index];
         cellReal += deviation * cosines[index];
         cellImaginary -= deviation * sines[index];
       }
@@ -64,9 +106,11 @@ export function createToneMeter(toneHz: number): ToneMeter {
     const cellStrengths = cellReals.map(
       (cellReal, cell) => cellReal * cosine + cellImaginaries[cell] * sine,
     );
+    const strength = computeMean(cellStrengths);
     return {
-      strength: computeMean(cellStrengths),
-      phase: angle - phaseStep * startPosition,
+      strength,
+      purity: (strength * SQUARE_WAVE_FUNDAMENTAL) ** 2 / 2 / variance,
+      phase: angle / (2 * Math.PI) - (toneHz * startPosition) / PIXEL_RATE_HZ,
       cellStrengths,
     };
   };
