@@ -26,6 +26,13 @@ test.describe('beside the notification panel', () => {
     await page.goto('/');
     const app = page.frameLocator('iframe');
     await app.getByRole('radio', { name: 'Manual' }).tap();
+    // The sample broadcast would move on from Listening within a second.
+    await app.locator('body').evaluate(() => {
+      const { radio, signals } = window.preview;
+      return radio.selectInput(
+        signals.createSegmentProgram([signals.createSteadyTone(1900, 3600)]),
+      );
+    });
     await app.getByRole('button', { name: 'Timers' }).tap();
     await app.getByRole('button', { name: 'Add timer' }).tap();
     await page.clock.setSystemTime('2027-01-08T09:10:00-05:00');
