@@ -1,51 +1,101 @@
 'worklet';
 
+import { clamp } from '@utils/Numbers';
+
 import type { RippleMeasurement } from './Ripple';
 
-/** Less ripple than this leaves no visible ghost. */
-export const MIN_RIPPLE = 0.0025;
-/** Noise alone rarely reaches this ripple per squared dispersion. */
-const NOISE_RIPPLE_RATIO = 0.25;
-/** 1.1 s: bridges the blank paper between the features of a line. */
-const ECHO_HOLD_UPDATES = 4;
-/** 20 s without ripple suspends the filter. */
-const IDLE_TIMEOUT_UPDATES = 70;
-/** Per update: a time constant of about 1.4 s. */
-const SMOOTHING = 0.2;
-const ENGAGE_BENEFIT = 0.12;
-const RELEASE_BENEFIT = 0.02;
+/** An echo about 25 dB down, which leaves no visible ghost. */
+const MIN_RIPPLE = 0.0015;
+/** 1.5 standard errors of the ripple of noise, per squared deviation. */
+const NOISE_RIPPLE_RATIO = 0.07;
+/** Rates noise at 10 dB SNR like an echo about 18 dB down. */
+const NOISE_DISTORTION_WEIGHT = 1.5;
+/** A memory of about four comparisons. */
+const BENEFIT_SMOOTHING_FACTOR = 0.25;
+/** Fading alone averages 0.1, with bursts of 0.6; a cabin sustains 0.5 to 0.9. */
+const ENGAGE_BENEFIT = 0.3;
+const RESET_BENEFIT = -0.1;
+/** More than such a burst accumulates. */
+const ENGAGE_CONFIDENCE = 2.5;
+export const MAX_CONFIDENCE = 7;
+/** The filter has converged if it leaves less than this share of the ripple. */
+const CONVERGED_RIPPLE_FRACTION = 0.25;
+/** About 20 s of blank paper or dead air suspend the filter. */
+const MAX_ECHO_FREE_COUNT = 30;
 
+/** What is known of the effect of the current channel estimate. */
 export interface Evidence {
-  /** Records an update period without ripple. */
-  recordAbsence(): void;
-  /** Records the same samples before and after equalization. */
-  recordComparison(input: RippleMeasurement, output: RippleMeasurement): void;
-  hasEcho(): boolean;
-  isEngaged(): boolean;
+  /** The smoothed share of the distortion that equalizing removes, -1 to 1. */
+  benefit: number;
+  /** The bounded cumulative sum of the benefits beyond `ENGAGE_BENEFIT`. */
+  confidence: number;
+  isEngaged: boolean;
+  isConverged: boolean;
+  comparisonCount: number;
+  /** Consecutive measured frames without echo. */
+  echoFreeCount: number;
 }
 
-export function createEvidence(): Evidence {
-  let updatesSinceRipple = Infinity;
-  let benefit = 0;
-  let isBeneficial = false;
+export function createEvidence(confidence: number): Evidence {
   return {
-    recordAbsence() {
-      updatesSinceRipple++;
-    },
-    recordComparison(input, output) {
-      const threshold = MIN_RIPPLE + NOISE_RIPPLE_RATIO * input.dispersion ** 2;
-      updatesSinceRipple =
-        input.ripple > threshold ? 0 : updatesSinceRipple + 1;
-      if (updatesSinceRipple === 0) {
-        const reduction =
-          (input.dispersion - output.dispersion) /
-          Math.max(input.dispersion, output.dispersion);
-        benefit += SMOOTHING * (reduction - benefit);
-        isBeneficial =
-          benefit > (isBeneficial ? RELEASE_BENEFIT : ENGAGE_BENEFIT);
-      }
-    },
-    hasEcho: () => updatesSinceRipple < ECHO_HOLD_UPDATES,
-    isEngaged: () => isBeneficial && updatesSinceRipple < IDLE_TIMEOUT_UPDATES,
+    benefit: 0,
+    confidence,
+    isEngaged: false,
+    isConverged: false,
+    comparisonCount: 0,
+    echoFreeCount: 0,
   };
+}
+
+export function hasEcho({ ripple, deviation }: RippleMeasurement): boolean {
+  return ripple > MIN_RIPPLE + NOISE_RIPPLE_RATIO * deviation ** 2;
+}
+
+/**
+ * The correct inverse can add noise. The cube lets it do so until the noise
+ * nears the FM threshold, where it begins to do more harm than echo.
+ */
+function estimateDistortion({ ripple, deviation }: RippleMeasurement): number {
+  return (
+    Math.max(ripple, MIN_RIPPLE / 2) + NOISE_DISTORTION_WEIGHT * deviation ** 3
+  );
+}
+
+/** Records the same samples before and after equalization. */
+export function addComparison(
+  evidence: Evidence,
+  input: RippleMeasurement,
+  output: RippleMeasurement,
+): void {
+  const before = estimateDistortion(input);
+  const after = estimateDistortion(output);
+  const benefit = (before - after) / Math.max(before, after);
+  evidence.benefit += BENEFIT_SMOOTHING_FACTOR * (benefit - evidence.benefit);
+  evidence.confidence = clamp(
+    evidence.confidence + benefit - ENGAGE_BENEFIT,
+    -MAX_CONFIDENCE,
+    MAX_CONFIDENCE,
+  );
+  if (
+    evidence.benefit > ENGAGE_BENEFIT &&
+    evidence.confidence > ENGAGE_CONFIDENCE
+  ) {
+    evidence.isEngaged = true;
+  }
+  evidence.isConverged =
+    !hasEcho(output) ||
+    output.ripple < CONVERGED_RIPPLE_FRACTION * input.ripple;
+  evidence.comparisonCount++;
+  evidence.echoFreeCount = 0;
+}
+
+export function addEchoFreeFrame(evidence: Evidence): void {
+  if (++evidence.echoFreeCount > MAX_ECHO_FREE_COUNT) {
+    evidence.isEngaged = false;
+  }
+}
+
+/** True after the phone was moved or the estimate locked onto a wrong channel. */
+export function isEstimateHarmful(evidence: Evidence): boolean {
+  return evidence.benefit < RESET_BENEFIT;
 }

@@ -8,44 +8,49 @@ import type { BasebandBlock } from '../Baseband';
  * Two periods of the 800 Hz beat between black and white. At this lag the
  * envelope of an echoed signal correlates with itself; that of noise does not.
  */
-const RIPPLE_LAG_SAMPLES = 9;
-/** Coprime with the periods of that beat and of the start and stop tones. */
-const MEDIAN_STRIDE_SAMPLES = 17;
+const LAG_SAMPLE_COUNT = 9;
+/** Not a multiple of the period of that beat, or of the start or stop tone. */
+const MEDIAN_STRIDE_SAMPLE_COUNT = 23;
 
-/** Statistics of the amplitude's relative deviation from its typical value. */
+/** Statistics of the amplitude's relative deviation from its median. */
 export interface RippleMeasurement {
-  /** Mean absolute deviation: 0 for clean FM, about 0.4 for noise alone. */
-  dispersion: number;
-  /** Autocovariance at `RIPPLE_LAG_SAMPLES`: the variance that echo causes. */
+  /** Mean absolute value: 0 for clean FM, about 0.43 for noise alone. */
+  deviation: number;
+  /** Autocovariance at `LAG_SAMPLE_COUNT`: the variance that echo causes. */
   ripple: number;
 }
 
-/** Returns a median, which a static crash does not move. */
-function estimateTypicalPower({ real, imaginary }: BasebandBlock): number {
+function estimateMedianPower({ real, imaginary }: BasebandBlock): number {
   const powers: number[] = [];
-  for (let index = 0; index < real.length; index += MEDIAN_STRIDE_SAMPLES) {
+  for (
+    let index = 0;
+    index < real.length;
+    index += MEDIAN_STRIDE_SAMPLE_COUNT
+  ) {
     powers.push(
       real[index] * real[index] + imaginary[index] * imaginary[index],
     );
   }
-  return computeMedian(powers) + Number.MIN_VALUE;
+  return computeMedian(powers);
 }
 
 export function measureRipple(block: BasebandBlock): RippleMeasurement {
   const { real, imaginary } = block;
-  const lag = RIPPLE_LAG_SAMPLES;
-  const length = real.length;
-  const typicalPower = estimateTypicalPower(block);
+  const lag = LAG_SAMPLE_COUNT;
+  const sampleCount = real.length;
+  const medianPower = estimateMedianPower(block);
   let sum = 0;
   let absoluteSum = 0;
   let productSum = 0;
-  for (let first = 0; first < lag; first++) {
+  for (let startIndex = 0; startIndex < lag; startIndex++) {
     let previous = 0;
-    for (let index = first; index < length; index += lag) {
-      const inPhase = real[index];
-      const quadrature = imaginary[index];
-      const power = inPhase * inPhase + quadrature * quadrature;
-      const deviation = (power - typicalPower) / (power + typicalPower);
+    for (let index = startIndex; index < sampleCount; index += lag) {
+      const sampleReal = real[index];
+      const sampleImaginary = imaginary[index];
+      const power = sampleReal * sampleReal + sampleImaginary * sampleImaginary;
+      // Bounded by 1, and 0 where blanked, so that static crashes count little.
+      const deviation =
+        power === 0 ? 0 : (power - medianPower) / (power + medianPower);
       sum += deviation;
       absoluteSum += deviation < 0 ? -deviation : deviation;
       productSum += deviation * previous;
@@ -53,7 +58,7 @@ export function measureRipple(block: BasebandBlock): RippleMeasurement {
     }
   }
   return {
-    dispersion: absoluteSum / length,
-    ripple: productSum / length - (sum / length) ** 2,
+    deviation: absoluteSum / sampleCount,
+    ripple: productSum / sampleCount - (sum / sampleCount) ** 2,
   };
 }
