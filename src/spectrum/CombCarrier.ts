@@ -1,7 +1,7 @@
 'worklet';
 
 import { DEVIATION_HZ } from '@utils/FaxFormat';
-import { wrapUnsigned } from '@utils/Numbers';
+import { clamp, wrapUnsigned } from '@utils/Numbers';
 
 import { LEVEL_TOLERANCE_HZ } from './FrequencyTrack';
 import { getTonePower } from './PowerSpectrum';
@@ -11,14 +11,17 @@ import type { ToneComb } from './ToneComb';
 /** The front end's passband, less the part that engine rumble masks. */
 const MIN_COMPONENT_HZ = 400;
 const MAX_COMPONENT_HZ = 3100;
-/** A receiver's filter may attenuate any component above this. */
-const PASSBAND_MAX_HZ = 2650;
+/** A receiver's filter may attenuate the components above this, at up to this slope. */
+const PASSBAND_MAX_HZ = 2600;
+const MAX_FILTER_SLOPE_DB_PER_HZ = 0.05;
 /** The noise floor is read this far to each side of a component. */
 const FLOOR_DISTANCE_HZ = 50;
 /** Components below -27 dB depend on the transmitter's filter, so they are ignored. */
 const NEGLIGIBLE_POWER_FRACTION = 0.002;
 /** The best carrier must be about 12 times as likely as the second best. */
 const MIN_COST_MARGIN = 2.5;
+/** A worse fit means a channel so uneven that the margin cannot be trusted. */
+const MAX_COST = 4;
 /** A fade can favor a sideband; the dial rarely moves by exactly one spacing. */
 const EXPECTED_CARRIER_BONUS = 5;
 
@@ -64,6 +67,13 @@ function getSidebandFraction(order: number, spacingHz: number): number {
   return amplitude ** 2;
 }
 
+/** Returns the largest power ratio by which a receiver may attenuate `frequencyHz`. */
+function getMaxFilterLoss(frequencyHz: number): number {
+  const lossDb =
+    MAX_FILTER_SLOPE_DB_PER_HZ * Math.max(0, frequencyHz - PASSBAND_MAX_HZ);
+  return 10 ** (lossDb / 10);
+}
+
 /**
  * Sums the Itakura-Saito divergence, the negative log-likelihood under fading
  * or echo: a missing component costs little, and an unexpected one costs much.
@@ -82,8 +92,12 @@ function measureFitCost(
         totalPower * getSidebandFraction(index - carrierIndex, spacingHz);
       const ratio =
         (power + negligiblePower) / (expectedPower + negligiblePower);
-      const mayBeFiltered = frequencyHz > PASSBAND_MAX_HZ && ratio < 1;
-      return mayBeFiltered ? cost : cost + ratio - Math.log(ratio) - 1;
+      const unexplainedRatio = clamp(
+        1,
+        ratio,
+        ratio * getMaxFilterLoss(frequencyHz),
+      );
+      return cost + unexplainedRatio - Math.log(unexplainedRatio) - 1;
     },
     0,
   );
@@ -109,7 +123,7 @@ export function findCombCarrier(
   const [best, secondBest] = candidates.sort(
     (first, second) => first.cost - second.cost,
   );
-  return secondBest.cost - best.cost >= MIN_COST_MARGIN
+  return best.cost <= MAX_COST && secondBest.cost - best.cost >= MIN_COST_MARGIN
     ? best.frequencyHz
     : null;
 }

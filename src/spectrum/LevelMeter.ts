@@ -58,7 +58,7 @@ export function createLevelMeter(): LevelMeter {
   function readLevel(): LevelReading {
     const { sampleCount, clippedCount, energy } = totals;
     totals = { sampleCount: 0, clippedCount: 0, energy: 0 };
-    if (sampleCount > 0) {
+    if (sampleCount > 0 && Number.isFinite(energy)) {
       levelDbfs = convertPowerToDb((2 * energy) / sampleCount);
     }
     clippingHoldFrameCount =

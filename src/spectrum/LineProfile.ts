@@ -1,6 +1,6 @@
 'worklet';
 
-import { computeMean, computeMedian } from '@utils/Statistics';
+import { computeMedian } from '@utils/Statistics';
 
 import { LEVEL_TOLERANCE_HZ, type TrackPoint } from './FrequencyTrack';
 
@@ -11,26 +11,35 @@ export const MAX_SHIFT_HZ = 850;
 const SHIFT_TOLERANCE_HZ = 50;
 /** From the third point of a run, both windows of a phase advance lie in it. */
 const MIN_SHIFT_RUN_LENGTH = 3;
+/** Without echo, paper stays this close to the mode at 10 dB SNR. */
+const EXACT_TOLERANCE_HZ = 3;
 /** Thin lines displace a point by up to half of the track's point rate. */
 const STEADY_GRAY = { minDistanceHz: 70, weight: 3 };
 /** Small print displaces single points further, so they are weaker evidence. */
 const UNSTEADY_GRAY = { minDistanceHz: 250, weight: 1 };
 
-/** How the track points of one line are distributed over frequency. */
-export interface LineProfile {
+interface ModeStatistics {
   /** The most frequent level: the paper of a chart, or the background of phasing. */
   modeHz: number;
   steadyModeCount: number;
-  /** A weighted count of the points neither near the mode nor one shift from it. */
-  grayScore: number;
+  /** Adjacent pairs of points within `EXACT_TOLERANCE_HZ` of the mode. */
+  exactPairCount: number;
   /** The line's mean centroid less that at the mode; negative for dark detail. */
   detailBiasHz: number;
+}
+
+interface DetailStatistics {
+  /** A weighted count of the points neither near the mode nor one shift from it. */
+  grayScore: number;
   /** Points one shift from the mode. */
   shiftedDownCount: number;
   shiftedUpCount: number;
   /** The distance from the mode of each exactly measured shifted point. */
   shiftsHz: number[];
 }
+
+/** How the track points of one line are distributed over frequency. */
+export type LineProfile = ModeStatistics & DetailStatistics;
 
 export function isFaxShift(distanceHz: number): boolean {
   return (
@@ -39,67 +48,77 @@ export function isFaxShift(distanceHz: number): boolean {
   );
 }
 
-function findMode(frequenciesHz: number[]): number {
-  const sorted = new Float64Array(frequenciesHz).sort();
+/** Returns the points around the densest cluster of frequencies in `line`. */
+function selectModePoints(line: TrackPoint[]): TrackPoint[] {
+  const sorted = new Float64Array(line.map(point => point.frequencyHz)).sort();
   let densestStart = 0;
   let densestCount = 0;
-  for (let end = 0; end < frequenciesHz.length; end++) {
+  for (let end = 0; end < line.length; end++) {
     if (sorted[end] - sorted[end - densestCount] <= LEVEL_TOLERANCE_HZ) {
       densestStart = end - densestCount;
       densestCount++;
     }
   }
-  return sorted[densestStart + (densestCount >> 1)];
+  const clusterHz = sorted[densestStart + (densestCount >> 1)];
+  return line.filter(
+    point => Math.abs(point.frequencyHz - clusterHz) <= LEVEL_TOLERANCE_HZ,
+  );
 }
 
-function computeGrayScore(line: TrackPoint[], modeHz: number): number {
-  return line.reduce((score, { frequencyHz, isSteady }) => {
-    const distanceHz = Math.abs(frequencyHz - modeHz);
-    const { minDistanceHz, weight } = isSteady ? STEADY_GRAY : UNSTEADY_GRAY;
-    return distanceHz > minDistanceHz && !isFaxShift(distanceHz)
-      ? score + weight
-      : score;
-  }, 0);
-}
-
-function countShiftedPoints(line: TrackPoint[], modeHz: number) {
-  const shiftsHz: number[] = [];
-  let shiftedDownCount = 0;
-  let shiftedUpCount = 0;
-  let runLength = 0;
-  line.forEach(({ frequencyHz, isSteady }) => {
-    const distanceHz = Math.abs(frequencyHz - modeHz);
-    if (!isFaxShift(distanceHz)) {
-      runLength = 0;
-      return;
+function countExactPairs(line: TrackPoint[], modeHz: number): number {
+  let pairCount = 0;
+  let wasExact = false;
+  for (let index = 0; index < line.length; index++) {
+    const isExact =
+      Math.abs(line[index].frequencyHz - modeHz) <= EXACT_TOLERANCE_HZ;
+    if (isExact && wasExact) {
+      pairCount++;
     }
-    runLength++;
-    if (frequencyHz < modeHz) {
-      shiftedDownCount++;
-    } else {
-      shiftedUpCount++;
-    }
-    if (isSteady && runLength >= MIN_SHIFT_RUN_LENGTH) {
-      shiftsHz.push(distanceHz);
-    }
-  });
-  return { shiftedDownCount, shiftedUpCount, shiftsHz };
+    wasExact = isExact;
+  }
+  return pairCount;
 }
 
 function computeMeanCentroid(points: TrackPoint[]): number {
-  return computeMean(points.map(point => point.centroidHz));
+  return (
+    points.reduce((sum, point) => sum + point.centroidHz, 0) / points.length
+  );
+}
+
+function measureDetail(line: TrackPoint[], modeHz: number): DetailStatistics {
+  const detail: DetailStatistics = {
+    grayScore: 0,
+    shiftedDownCount: 0,
+    shiftedUpCount: 0,
+    shiftsHz: [],
+  };
+  let shiftedRunLength = 0;
+  for (let index = 0; index < line.length; index++) {
+    const { frequencyHz, isSteady } = line[index];
+    const distanceHz = Math.abs(frequencyHz - modeHz);
+    if (isFaxShift(distanceHz)) {
+      shiftedRunLength++;
+      detail[frequencyHz < modeHz ? 'shiftedDownCount' : 'shiftedUpCount']++;
+    } else {
+      shiftedRunLength = 0;
+      const { minDistanceHz, weight } = isSteady ? STEADY_GRAY : UNSTEADY_GRAY;
+      detail.grayScore += distanceHz > minDistanceHz ? weight : 0;
+    }
+    if (isSteady && shiftedRunLength >= MIN_SHIFT_RUN_LENGTH) {
+      detail.shiftsHz.push(distanceHz);
+    }
+  }
+  return detail;
 }
 
 export function measureLineProfile(line: TrackPoint[]): LineProfile {
-  const coarseModeHz = findMode(line.map(point => point.frequencyHz));
-  const modePoints = line.filter(
-    point => Math.abs(point.frequencyHz - coarseModeHz) <= LEVEL_TOLERANCE_HZ,
-  );
+  const modePoints = selectModePoints(line);
+  const modeHz = computeMedian(modePoints.map(point => point.frequencyHz));
   return {
-    modeHz: computeMedian(modePoints.map(point => point.frequencyHz)),
+    modeHz,
     steadyModeCount: modePoints.filter(point => point.isSteady).length,
-    grayScore: computeGrayScore(line, coarseModeHz),
+    exactPairCount: countExactPairs(line, modeHz),
     detailBiasHz: computeMeanCentroid(line) - computeMeanCentroid(modePoints),
-    ...countShiftedPoints(line, coarseModeHz),
+    ...measureDetail(line, modeHz),
   };
 }

@@ -1,7 +1,6 @@
 'worklet';
 
 import type { SignalKind } from '@appTypes/Spectrum';
-import { DEVIATION_HZ } from '@utils/FaxFormat';
 
 import {
   getLastLines,
@@ -14,7 +13,7 @@ import {
   type LineProfile,
   measureLineProfile,
 } from './LineProfile';
-import { hasPhasingPattern, MIN_PULSE_POINT_COUNT } from './PhasingPattern';
+import { hasPhasingPattern } from './PhasingPattern';
 import type { SpectralPeak } from './SpectralPeaks';
 
 /** Five standard deviations for other signals, and more than one pulse a line gives. */
@@ -63,20 +62,27 @@ function findPulseBackground(
   profile: LineProfile,
   peaks: SpectralPeak[],
 ): Color | null {
-  const { modeHz, shiftedDownCount, shiftedUpCount, shiftsHz } = profile;
-  if (profile.steadyModeCount < MIN_BACKGROUND_POINT_COUNT) {
+  const {
+    modeHz,
+    steadyModeCount,
+    shiftedDownCount,
+    shiftedUpCount,
+    shiftsHz,
+  } = profile;
+  const direction = Math.sign(shiftedUpCount - shiftedDownCount);
+  // Rumble gives points shifted down too, but neither steady ones nor a peak.
+  const hasPulseLevel =
+    (direction > 0 && shiftedUpCount > 1) ||
+    shiftsHz.length > 0 ||
+    peaks.some(peak => isFaxShift(direction * (peak.frequencyHz - modeHz)));
+  if (
+    direction === 0 ||
+    !hasPulseLevel ||
+    steadyModeCount < MIN_BACKGROUND_POINT_COUNT
+  ) {
     return null;
   }
-  if (shiftedUpCount >= Math.max(MIN_PULSE_POINT_COUNT, shiftedDownCount)) {
-    return 'black';
-  }
-  // Rumble can pass for a black pulse, but is neither steady nor a spectral peak.
-  const hasBlackLevel =
-    shiftsHz.length > 0 ||
-    peaks.some(peak => isFaxShift(modeHz - peak.frequencyHz));
-  return hasBlackLevel && shiftedDownCount >= MIN_PULSE_POINT_COUNT
-    ? 'white'
-    : null;
+  return direction > 0 ? 'black' : 'white';
 }
 
 function isKeyed(track: TrackPoint[], modeHz: number): boolean {
@@ -115,9 +121,7 @@ export function analyzeLineStructure(
 ): LineStructure {
   const profile = measureLineProfile(getLastLines(track, 1));
   const background = findPulseBackground(profile, peaks);
-  const centerHz =
-    profile.modeHz + (background === 'black' ? DEVIATION_HZ : -DEVIATION_HZ);
-  if (background && hasPhasingPattern(track, centerHz)) {
+  if (background && hasPhasingPattern(track, profile.modeHz)) {
     return { kind: 'phasing', modeColor: background, profile };
   }
   const isChart =

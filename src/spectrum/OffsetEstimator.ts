@@ -28,9 +28,12 @@ const FAX_SIGNALS: SignalKind[] = [
 const MAX_OFFSET_HZ = 750;
 /** An offset that the signal stops confirming is withdrawn in about a second. */
 const CONFIRMATION_TIMEOUT_FRAME_COUNT = 6;
-/** Echo of dense ink can bias a mode of fewer steady points by `MAX_MODE_BIAS_HZ`. */
-const PRECISE_MODE_POINT_COUNT = 9;
+/** The echo of dense ink can pull the mode this far toward a cabin resonance. */
 const MAX_MODE_BIAS_HZ = 70;
+/** It cannot when the line is largely paper, or its paper is free of ringing. */
+const SPARSE_LINE_POINT_COUNT = 30;
+const MIN_EXACT_PAIR_COUNT = 4;
+const MIN_EXACT_PAIR_FRACTION = 0.4;
 /** A smaller drop of the center is drift rather than a gray line. */
 const MIN_GRAY_DROP_HZ = 20;
 /** Tighter than a level's tolerance, as a single point is enough to match. */
@@ -53,6 +56,16 @@ function findReference(
   return carrierHz === null
     ? null
     : { frequencyHz: carrierHz, role: 'carrier' };
+}
+
+function isFreeOfEchoBias({ comb, lines }: SignalEvidence): boolean {
+  const { steadyModeCount, exactPairCount } = lines.profile;
+  return (
+    comb !== null ||
+    steadyModeCount >= SPARSE_LINE_POINT_COUNT ||
+    exactPairCount >=
+      Math.max(MIN_EXACT_PAIR_COUNT, MIN_EXACT_PAIR_FRACTION * steadyModeCount)
+  );
 }
 
 /** Returns the distance from `frequencyHz` to the nearer of black and white. */
@@ -125,10 +138,11 @@ export function createOffsetEstimator(): (
     if (centerHz === null || Math.abs(centerHz - CENTER_HZ) > MAX_OFFSET_HZ) {
       return null;
     }
-    const isPrecise =
-      evidence.comb !== null ||
-      evidence.lines.profile.steadyModeCount >= PRECISE_MODE_POINT_COUNT;
-    const measured = { centerHz, shiftHz, isPrecise };
+    const measured = {
+      centerHz,
+      shiftHz,
+      isPrecise: isFreeOfEchoBias(evidence),
+    };
     return tuning && isPictureArtifact(tuning, measured, evidence)
       ? null
       : measured;

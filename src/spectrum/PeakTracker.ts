@@ -4,8 +4,8 @@ import { clamp } from '@utils/Numbers';
 import { appendToHistory, getQuantile } from '@utils/Series';
 import { computeRobustSigma } from '@utils/Statistics';
 
-import { CLEAR_PEAK_PROMINENCE, type SignalEvidence } from './SignalEvidence';
-import type { SpectralPeak } from './SpectralPeaks';
+import type { SignalEvidence } from './SignalEvidence';
+import { CLEAR_PEAK_PROMINENCE, type SpectralPeak } from './SpectralPeaks';
 
 /** Another peak takes over at 3 dB, so that equal sidebands do not alternate. */
 const TAKEOVER_POWER_RATIO = 2;

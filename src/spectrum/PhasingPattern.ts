@@ -1,6 +1,6 @@
 'worklet';
 
-import { wrapUnsigned } from '@utils/Numbers';
+import { DEVIATION_HZ } from '@utils/FaxFormat';
 
 import {
   getLastLines,
@@ -9,79 +9,82 @@ import {
 } from './FrequencyTrack';
 
 const LINE_COUNT = 3;
-/** The 5% pulse spans three points, of which echo can hide the first. */
-export const MIN_PULSE_POINT_COUNT = 2;
-/** Columns in which the lines disagree, through noise, static or a fade. */
-const MAX_DISAGREEMENT_COUNT = 16;
-/** Cabin echo disturbs the track for about 75 ms after an edge. */
-const SETTLING_POINT_COUNT = 10;
+/** Cabin echo disturbs the track for up to 75 ms after a pulse. */
+const SETTLING_COLUMN_COUNT = 10;
+/** A strong reflection repeats the pulse after a gap of a few columns. */
+const MAX_PULSE_GAP_COUNT = 6;
+/** Columns in which the lines differ, through noise, static or a fade. */
+const MAX_DIFFERING_COLUMN_COUNT = 20;
+/** A chart with a black margin has one pulse a line too, but more detail than this. */
 const MAX_DETAIL_COLUMN_COUNT = 2;
 
-/** For each column of the last lines, counts the points that match. */
-function countByColumn(
-  track: TrackPoint[],
-  isMatch: (point: TrackPoint) => boolean,
-): number[] {
-  const counts = new Array<number>(POINTS_PER_LINE).fill(0);
-  const recent = getLastLines(track, LINE_COUNT);
-  for (let index = 0; index < recent.length; index++) {
-    if (isMatch(recent[index])) {
-      counts[index % POINTS_PER_LINE]++;
+/** In how many of the last lines one position of the line is a pulse, or steady. */
+interface Column {
+  pulseCount: number;
+  steadyCount: number;
+}
+
+function foldLines(lines: TrackPoint[], backgroundHz: number): Column[] {
+  const columns: Column[] = [];
+  for (let firstIndex = 0; firstIndex < POINTS_PER_LINE; firstIndex++) {
+    let pulseCount = 0;
+    let steadyCount = 0;
+    for (
+      let index = firstIndex;
+      index < lines.length;
+      index += POINTS_PER_LINE
+    ) {
+      const { frequencyHz, isSteady } = lines[index];
+      pulseCount += Math.abs(frequencyHz - backgroundHz) > DEVIATION_HZ ? 1 : 0;
+      steadyCount += isSteady ? 1 : 0;
+    }
+    columns.push({ pulseCount, steadyCount });
+  }
+  return columns;
+}
+
+function isBackground(column: Column): boolean {
+  return column.pulseCount < LINE_COUNT / 2;
+}
+
+/** The run may wrap around the end of the line. */
+function findLongestBackgroundRun(columns: Column[]): Column[] {
+  const repeated = columns.concat(columns);
+  let longestEnd = 0;
+  let longestLength = 0;
+  let runLength = 0;
+  for (let index = 0; index < repeated.length; index++) {
+    runLength = isBackground(repeated[index]) ? runLength + 1 : 0;
+    if (runLength > longestLength) {
+      longestLength = runLength;
+      longestEnd = index + 1;
     }
   }
-  return counts;
+  return repeated.slice(longestEnd - longestLength, longestEnd);
 }
 
-function findEdgeColumns(whiteCounts: number[]): number[] {
-  const isWhite = whiteCounts.map(count => count > LINE_COUNT / 2);
-  const edgeColumns: number[] = [];
-  for (let column = 0; column < POINTS_PER_LINE; column++) {
-    if (isWhite[column] !== isWhite[(column + 1) % POINTS_PER_LINE]) {
-      edgeColumns.push(column);
-    }
-  }
-  return edgeColumns;
-}
-
-/** Counts the columns, away from the edges, that are unsteady in every line. */
-function countDetailColumns(
-  track: TrackPoint[],
-  edgeColumns: number[],
-): number {
-  return countByColumn(track, point => !point.isSteady).filter(
-    (count, column) =>
-      count === LINE_COUNT &&
-      edgeColumns.every(
-        edge =>
-          wrapUnsigned(column - edge, POINTS_PER_LINE) > SETTLING_POINT_COUNT,
-      ),
-  ).length;
-}
-
-/** Tests whether the last lines each hold one pulse across `centerHz`, and nothing else. */
+/** Tests whether the last lines hold one pulse on `backgroundHz`, and nothing else. */
 export function hasPhasingPattern(
   track: TrackPoint[],
-  centerHz: number,
+  backgroundHz: number,
 ): boolean {
-  if (track.length < LINE_COUNT * POINTS_PER_LINE) {
-    return false;
-  }
-  const whiteCounts = countByColumn(
-    track,
-    point => point.frequencyHz > centerHz,
+  const columns = foldLines(getLastLines(track, LINE_COUNT), backgroundHz);
+  const differingColumns = columns.filter(
+    ({ pulseCount }) => pulseCount > 0 && pulseCount < LINE_COUNT,
   );
-  const edgeColumns = findEdgeColumns(whiteCounts);
-  if (edgeColumns.length !== 2) {
+  if (
+    differingColumns.length > MAX_DIFFERING_COLUMN_COUNT ||
+    !columns.some(({ pulseCount }) => pulseCount === LINE_COUNT)
+  ) {
     return false;
   }
-  const alwaysBlackCount = whiteCounts.filter(count => count === 0).length;
-  const alwaysWhiteCount = whiteCounts.filter(
-    count => count === LINE_COUNT,
-  ).length;
+  const background = findLongestBackgroundRun(columns);
+  const gapCount = columns.filter(isBackground).length - background.length;
+  const detailColumns = background
+    .slice(SETTLING_COLUMN_COUNT)
+    .filter(({ steadyCount }) => steadyCount === 0);
   return (
-    Math.min(alwaysBlackCount, alwaysWhiteCount) >= MIN_PULSE_POINT_COUNT &&
-    POINTS_PER_LINE - alwaysBlackCount - alwaysWhiteCount <=
-      MAX_DISAGREEMENT_COUNT &&
-    countDetailColumns(track, edgeColumns) <= MAX_DETAIL_COLUMN_COUNT
+    gapCount <= MAX_PULSE_GAP_COUNT &&
+    detailColumns.length <= MAX_DETAIL_COLUMN_COUNT
   );
 }

@@ -8,7 +8,7 @@ import {
 } from './FrequencyTrack';
 import type { LineStructure } from './LineStructure';
 import { getBandPower } from './PowerSpectrum';
-import type { SpectralPeak } from './SpectralPeaks';
+import { CLEAR_PEAK_PROMINENCE, type SpectralPeak } from './SpectralPeaks';
 import type { ToneComb } from './ToneComb';
 
 /** The front end's passband, with a margin for a tone at its edge. */
@@ -19,7 +19,6 @@ const SILENCE_DBFS = -80;
 /** 15 dB, which noise does not reach even when cabin echo colors it. */
 const STRONG_PEAK_PROMINENCE = 32;
 /** A voice harmonic is less prominent, but holds much of the band's power. */
-export const CLEAR_PEAK_PROMINENCE = 10;
 const CLEAR_PEAK_POWER_FRACTION = 0.15;
 /** The track of noise jumps further than this at three points in four. */
 const MAX_CONTINUOUS_STEP_HZ = 130;
@@ -65,7 +64,7 @@ export function detectActivity({
     ({ prominence, power }) =>
       prominence >= STRONG_PEAK_PROMINENCE ||
       (prominence >= CLEAR_PEAK_PROMINENCE &&
-        (comb !== null || power >= CLEAR_PEAK_POWER_FRACTION * bandPower)),
+        power >= CLEAR_PEAK_POWER_FRACTION * bandPower),
   );
   const { modeHz } = lines.profile;
   const powerNearMode = getBandPower(
@@ -76,5 +75,5 @@ export function detectActivity({
   const hasCarrier =
     isContinuous(getLastLines(track, 1)) ||
     powerNearMode >= NARROWBAND_POWER_FRACTION * bandPower;
-  return hasPeak || hasCarrier || lines.kind !== null ? 'signal' : 'noise';
+  return hasPeak || hasCarrier || comb || lines.kind ? 'signal' : 'noise';
 }

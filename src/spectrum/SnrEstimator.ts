@@ -6,21 +6,26 @@ import { computeMedian } from '@utils/Statistics';
 
 import { convertPowerToDb } from './Decibels';
 import { getLastLines, type TrackPoint } from './FrequencyTrack';
-import { BIN_HZ, getNearestBin, sumBins } from './PowerSpectrum';
-import { CLEAR_PEAK_PROMINENCE, type SignalEvidence } from './SignalEvidence';
-import { sumPowers } from './SpectralPeaks';
+import {
+  BIN_HZ,
+  FRAMES_PER_LINE,
+  getNearestBin,
+  sumBins,
+} from './PowerSpectrum';
+import type { SignalEvidence } from './SignalEvidence';
+import { CLEAR_PEAK_PROMINENCE, sumPowers } from './SpectralPeaks';
 
 const NOISE_BANDWIDTH_HZ = 2500;
 /** Beyond these, estimator noise and window leakage dominate. */
 const MIN_SNR_DB = -10;
 const MAX_SNR_DB = 40;
-const MEDIAN_FRAME_COUNT = 21;
+const MEDIAN_LINE_COUNT = 4;
 
-const TEMPORAL_LINE_COUNT = 2;
+const TEMPORAL_LINE_COUNT = 4;
 /** Even dense text leaves this fraction of the track points free of sidebands. */
-const MIN_QUIET_FRACTION = 0.06;
+const MIN_QUIET_FRACTION = 0.08;
 /** A point over this multiple of the mean of the lower ones holds sidebands. */
-const MAX_QUIET_RATIO = 1.6;
+const MAX_QUIET_RATIO = 1.65;
 /** For noise alone, the truncated mean is this fraction of the true mean. */
 const TRUNCATED_MEAN_BIAS = 0.78;
 
@@ -108,19 +113,37 @@ function measureSignalPower(
   );
 }
 
-export function createSnrEstimator(): (evidence: SignalEvidence) => number {
-  const historyDb: number[] = [];
+function measureSnr(evidence: SignalEvidence): number {
+  // The signal can only raise either floor, so the lower one is the noise.
+  const noiseDensity = Math.min(
+    measureTemporalFloor(evidence.track),
+    measureSpectralFloor(evidence.powers),
+  );
+  const signalDb = convertPowerToDb(measureSignalPower(evidence, noiseDensity));
+  return clamp(
+    signalDb - convertPowerToDb(noiseDensity * NOISE_BANDWIDTH_HZ),
+    MIN_SNR_DB,
+    MAX_SNR_DB,
+  );
+}
 
-  return evidence => {
-    // The signal can only raise either floor, so the lower one is the noise.
-    const noiseDensity = Math.min(
-      measureTemporalFloor(evidence.track),
-      measureSpectralFloor(evidence.powers),
-    );
-    const snrDb =
-      convertPowerToDb(measureSignalPower(evidence, noiseDensity)) -
-      convertPowerToDb(noiseDensity * NOISE_BANDWIDTH_HZ);
-    appendToHistory(historyDb, snrDb, MEDIAN_FRAME_COUNT);
-    return clamp(computeMedian(historyDb), MIN_SNR_DB, MAX_SNR_DB);
+/** Creates an SNR estimate in dB that updates once a line; `hasSignal` false resets it. */
+export function createSnrEstimator(): (
+  evidence: SignalEvidence,
+  hasSignal: boolean,
+) => number | null {
+  let historyDb: number[] = [];
+  let frameCount = 0;
+
+  return (evidence, hasSignal) => {
+    if (!hasSignal) {
+      historyDb = [];
+      frameCount = 0;
+      return null;
+    }
+    if (frameCount++ % FRAMES_PER_LINE === 0) {
+      appendToHistory(historyDb, measureSnr(evidence), MEDIAN_LINE_COUNT);
+    }
+    return computeMedian(historyDb);
   };
 }

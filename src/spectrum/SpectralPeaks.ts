@@ -19,6 +19,8 @@ const FLOOR_BAND_COUNT = 3;
 const BAND_COUNT = 55;
 /** 6 dB, which noise averaged over a fax line rarely reaches. */
 const MIN_PROMINENCE = 4;
+/** 10 dB, which only noise colored by cabin echo reaches. */
+export const CLEAR_PEAK_PROMINENCE = 10;
 
 export interface SpectralPeak {
   frequencyHz: number;

@@ -12,6 +12,7 @@ import { createPeakTracker } from './PeakTracker';
 import { createSpectrumAverager, SPECTRUM_SIZE } from './PowerSpectrum';
 import { createShortTimeFourier } from './ShortTimeFourier';
 import { createSignalClassifier } from './SignalClassifier';
+import { isSignalPresent } from './SignalDebouncer';
 import { detectActivity } from './SignalEvidence';
 import { createSnrEstimator } from './SnrEstimator';
 import { findSpectralPeaks } from './SpectralPeaks';
@@ -28,10 +29,6 @@ export interface SpectrumAnalyzer {
   measureInput(samples: Float32Array): void;
   /** Returns a frame when one ends within `block`, which is not modified. */
   processBlock(block: BasebandBlock): SpectrumFrame | null;
-}
-
-function isSignalPresent(signal: SignalKind): boolean {
-  return signal !== 'nothing' && signal !== 'noise';
 }
 
 export function createSpectrumAnalyzer(): SpectrumAnalyzer {
@@ -62,7 +59,6 @@ export function createSpectrumAnalyzer(): SpectrumAnalyzer {
       evidence,
       activity === 'signal' || isSignalPresent(signal),
     );
-    const snrDb = estimateSnr(evidence);
     signal = classifySignal(
       evidence,
       activity,
@@ -73,7 +69,7 @@ export function createSpectrumAnalyzer(): SpectrumAnalyzer {
       traceDb: computeTrace(powers),
       peakHz,
       offsetHz: estimateOffset(evidence, signal),
-      snrDb: isSignalPresent(signal) ? snrDb : null,
+      snrDb: estimateSnr(evidence, isSignalPresent(signal)),
       signal,
       ...levelMeter.readLevel(),
     };

@@ -3,7 +3,11 @@
 import { START_TONE_HZ, STOP_TONE_HZ } from '@utils/FaxFormat';
 import { wrapSigned } from '@utils/Numbers';
 
-import { type SpectralPeak, sumPowers } from './SpectralPeaks';
+import {
+  CLEAR_PEAK_PROMINENCE,
+  type SpectralPeak,
+  sumPowers,
+} from './SpectralPeaks';
 
 const TONES = [
   { kind: 'startTone', spacingHz: START_TONE_HZ },
@@ -37,8 +41,10 @@ function isPlausibleComb(
   const orders = [first, second, third].map(({ frequencyHz }) =>
     Math.round((frequencyHz - first.frequencyHz) / spacingHz),
   );
+  const hasAdjacentPair = orders.some(order => orders.includes(order + 1));
   return (
-    orders.some(order => orders.includes(order + 1)) &&
+    hasAdjacentPair &&
+    second.prominence >= CLEAR_PEAK_PROMINENCE &&
     third.power >= MIN_THIRD_COMPONENT_RATIO * first.power &&
     sumPowers(components) >= MIN_COMB_POWER_FRACTION * totalPeakPower
   );

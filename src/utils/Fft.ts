@@ -2,38 +2,39 @@
 
 export type Fft = (real: Float32Array, imaginary: Float32Array) => void;
 
-/** Lists the index pairs that the bit-reversal permutation exchanges. */
-function listBitReversalPairs(size: number): number[] {
-  const reversedIndexes = new Uint32Array(size);
-  const pairs: number[] = [];
+function listBitReversedIndexes(size: number): number[] {
+  const indexes = [0];
   for (let index = 1; index < size; index++) {
-    reversedIndexes[index] =
-      (reversedIndexes[index >> 1] >> 1) + (index & 1) * (size / 2);
-    if (reversedIndexes[index] > index) {
-      pairs.push(index, reversedIndexes[index]);
-    }
+    indexes.push((indexes[index >> 1] >> 1) + (index & 1) * (size / 2));
   }
-  return pairs;
+  return indexes;
 }
 
-function swapPairs(values: Float32Array, pairs: number[]): void {
-  const length = pairs.length;
-  for (let index = 0; index < length; index += 2) {
-    const first = pairs[index];
-    const second = pairs[index + 1];
-    const saved = values[first];
-    values[first] = values[second];
-    values[second] = saved;
-  }
-}
-
-/** Computes adjacent two-point transforms, which need no twiddle factors. */
-function applyRadix2Pass(values: Float32Array, size: number): void {
+/** Writes the two-point transforms of `input`, in bit-reversed order, to `output`. */
+function applyFirstRadix2Pass(
+  input: Float32Array,
+  output: Float32Array,
+  reversedIndexes: number[],
+): void {
+  const size = reversedIndexes.length;
+  const half = size / 2;
   for (let index = 0; index < size; index += 2) {
-    const even = values[index];
-    const odd = values[index + 1];
-    values[index] = even + odd;
-    values[index + 1] = even - odd;
+    const inputIndex = reversedIndexes[index];
+    const even = input[inputIndex];
+    const odd = input[inputIndex + half];
+    output[index] = even + odd;
+    output[index + 1] = even - odd;
+  }
+}
+
+function applyBitReversal(
+  input: Float32Array,
+  output: Float32Array,
+  reversedIndexes: number[],
+): void {
+  const size = reversedIndexes.length;
+  for (let index = 0; index < size; index++) {
+    output[index] = input[reversedIndexes[index]];
   }
 }
 
@@ -90,7 +91,7 @@ function applyRadix4Pass(
 }
 
 /**
- * Creates an in-place, unscaled forward FFT; `size` must be a power of two.
+ * Creates an in-place, unscaled forward FFT of `size` points, a power of two.
  * Swapping the two arguments gives the unscaled inverse.
  */
 export function createFft(size: number): Fft {
@@ -100,16 +101,18 @@ export function createFft(size: number): Fft {
   );
   const cosines = angles.map(Math.cos);
   const sines = angles.map(Math.sin);
-  const pairs = listBitReversalPairs(size);
+  const reversedIndexes = listBitReversedIndexes(size);
+  const scratch = new Float32Array(size);
   const isPowerOfFour = Math.round(Math.log2(size)) % 2 === 0;
+  const applyFirstPass = isPowerOfFour
+    ? applyBitReversal
+    : applyFirstRadix2Pass;
 
   return (real, imaginary) => {
-    swapPairs(real, pairs);
-    swapPairs(imaginary, pairs);
-    if (!isPowerOfFour) {
-      applyRadix2Pass(real, size);
-      applyRadix2Pass(imaginary, size);
-    }
+    scratch.set(real);
+    applyFirstPass(scratch, real, reversedIndexes);
+    scratch.set(imaginary);
+    applyFirstPass(scratch, imaginary, reversedIndexes);
     for (let length = isPowerOfFour ? 1 : 2; length < size; length *= 4) {
       applyRadix4Pass(real, imaginary, length, cosines, sines);
     }
