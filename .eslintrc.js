@@ -24,6 +24,13 @@ const SERVICE_IMPORTS = {
   message: 'Pure modules must not depend on services.',
 };
 
+const CLOSURE_IN_LOOP = {
+  selector:
+    ':matches(ForStatement, ForOfStatement, WhileStatement) > BlockStatement :function:not(CallExpression[callee.property.name=/^(every|filter|find|findIndex|flatMap|forEach|from|map|reduce|some|sort)$/] > *)',
+  message:
+    'In a worklet, Hermes shares loop variables between iterations; create this closure outside the loop.',
+};
+
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -43,6 +50,10 @@ module.exports = {
     {
       files: ['index.ts', 'src/**'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    },
+    {
+      files: ['src/{decoder,spectrum,utils}/**'],
+      rules: { 'no-restricted-syntax': ['error', CLOSURE_IN_LOOP] },
     },
     restrictImports(['src/**'], [TOOLING_IMPORTS, ADAPTER_IMPORTS]),
     restrictImports(['./index.ts', 'src/device/**'], [TOOLING_IMPORTS]),

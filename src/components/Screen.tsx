@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLORS, SPACING } from '@utils/Theme';
@@ -27,7 +27,7 @@ export default function Screen({
 }: ScreenProps) {
   const navigation = useNavigation();
   return (
-    <View style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={styles.glow}>
         <Gradient color={COLORS.BACKGROUND.TOP} topOpacity={1} />
       </View>
@@ -49,7 +49,7 @@ export default function Screen({
         </Row>
         {children}
       </SafeAreaView>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { layout } from './Layout';
 
@@ -7,16 +7,14 @@ interface ScrollContentProps {
   children: ReactNode;
 }
 
-/** A scrolling column of cards that stays clear of the keyboard. */
+/** A scrolling column of cards. */
 export default function ScrollContent({ children }: ScrollContentProps) {
   return (
-    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <ScrollView
         contentContainerStyle={layout.content}
         keyboardShouldPersistTaps="handled"
       >
         {children}
       </ScrollView>
-    </KeyboardAvoidingView>
   );
 }

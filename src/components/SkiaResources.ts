@@ -19,7 +19,7 @@ export function compileShader(source: string): SkRuntimeEffect {
   return effect;
 }
 
-/** Copies the pixels, so the caller may go on changing them. */
+/** Copies the pixels. They must start their buffer: Skia ignores `byteOffset`. */
 export function createTexture({ width, height, pixels }: GrayImage) {
   const data = Skia.Data.fromBytes(pixels);
   const texture = Skia.Image.MakeImage(

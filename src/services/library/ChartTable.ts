@@ -16,12 +16,15 @@ const IS_COMPLETE = "status = 'saved' AND finished_at IS NOT NULL";
 function* parseRows(rows: Record<string, unknown>[]): SlicedTask<ChartRow[]> {
   const parsedRows: ChartRow[] = [];
   for (const row of rows) {
+    // No yield for a single row: Android runs no timers in the background.
+    if (parsedRows.length > 0) {
+      yield;
+    }
     parsedRows.push({
       id: String(row.id),
       createdAt: String(row.created_at),
       record: parseRecord(row.record),
     });
-    yield;
   }
   return parsedRows;
 }
