@@ -1,8 +1,12 @@
+// Fake timers that also advance by themselves end with their test file.
+const fakeTimers = { enableGlobally: true, advanceTimers: 2 };
+
 module.exports = {
   testTimeout: 60000,
   projects: [
     {
       displayName: 'logic',
+      fakeTimers,
       testMatch: [
         '<rootDir>/__tests__/{decoder,spectrum,picture,services,utils,dev}/**/*.test.ts',
       ],
@@ -12,6 +16,7 @@ module.exports = {
     },
     {
       displayName: 'app',
+      fakeTimers,
       preset: '@react-native/jest-preset',
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       resolver: 'react-native-reanimated/jest/resolver',

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 const PORT = process.env.PREVIEW_PORT ?? '4173';
-const VITE_OPTIONS = '--config dev/vite.config.mts';
+const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
 
 export default defineConfig({
   testDir: 'e2e',

@@ -1,4 +1,11 @@
-import { act, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  render,
+  screen,
+  userEvent,
+  within,
+} from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import App from '@app/index';
 
@@ -15,4 +22,15 @@ export async function renderApp(
   // Lets the microphone open.
   await act(async () => {});
   return app;
+}
+
+/** While a dialog is open, only its buttons can be pressed. */
+export async function pressButton(name: string | RegExp): Promise<void> {
+  const dialog = screen.UNSAFE_queryByType(Modal);
+  const scope = dialog ? within(dialog) : screen;
+  await userEvent.press(await scope.findByRole('button', { name }));
+}
+
+export async function replaceText(label: string, text: string): Promise<void> {
+  await userEvent.paste(screen.getByLabelText(label), text);
 }
