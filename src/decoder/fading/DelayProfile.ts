@@ -4,7 +4,11 @@ import { MIN_POWER } from '@spectrum/Decibels';
 
 import { createBasebandBlock, type BasebandBlock } from '../Baseband';
 import { add, computePower, multiply, scale } from './Complex';
-import { FRAME_SAMPLE_COUNT, type TaperedFrame } from './TaperedFrame';
+import {
+  FRAME_SAMPLE_COUNT,
+  measureReceivedPower,
+  type TaperedFrame,
+} from './TaperedFrame';
 
 /** 4.4 ms, beyond the delay spread of all but disturbed sky paths. */
 export const MAX_DELAY_SAMPLE_COUNT = 16;
@@ -12,7 +16,7 @@ export const MAX_DELAY_SAMPLE_COUNT = 16;
 const MIN_SEARCHED_LAG = 3;
 const AVERAGING_GAIN = 0.04;
 /** A steady tone is the same at every lag, and must not divide by zero. */
-const DIAGONAL_LOADING = 0.02;
+const DIAGONAL_LOADING = 0.003;
 
 export interface DelayProfile {
   /** By lag, the mean fraction of the envelope ripple that a second path explains. */
@@ -70,15 +74,22 @@ export function createDelayProfile(): DelayProfile {
     addFrame(frame) {
       correlateWithSource(frame, frame.received, crossCorrelation);
       correlateWithSource(frame, frame.source, autocorrelation);
+      const receivedPower = measureReceivedPower(frame);
+      const onePathPower =
+        (frame.binScale * crossCorrelation.real[0] ** 2) /
+        (autocorrelation.real[0] + MIN_POWER);
+      const ripplePower = Math.max(
+        receivedPower - onePathPower,
+        DIAGONAL_LOADING * receivedPower,
+      );
       for (let lag = 1; lag <= MAX_DELAY_SAMPLE_COUNT; lag++) {
         const power =
           computeExplainedPower(lag, frame.binScale) +
           computeExplainedPower(-lag, frame.binScale);
         rippleFractions[lag] +=
-          AVERAGING_GAIN *
-          (power / frame.onePathResidualPower - rippleFractions[lag]);
+          AVERAGING_GAIN * (power / ripplePower - rippleFractions[lag]);
         powerFractions[lag] +=
-          AVERAGING_GAIN * (power / frame.receivedPower - powerFractions[lag]);
+          AVERAGING_GAIN * (power / receivedPower - powerFractions[lag]);
       }
     },
     findPeakLag: () =>

@@ -11,7 +11,6 @@ import {
   createMultipathEstimator,
   type MultipathEstimator,
 } from './MultipathEstimator';
-import { computeTotalPower } from './PathGains';
 import {
   createTaperedFrame,
   FRAME_SAMPLE_COUNT,
@@ -45,7 +44,7 @@ export function createFadingEqualizer(): BasebandStage {
         equalizeFrame(
           frame,
           channel,
-          Math.sqrt(computeTotalPower(channel.gains)),
+
           equalized,
         );
       }

@@ -6,14 +6,12 @@ import { createDelayProfile } from './DelayProfile';
 import { computeOtherFraction } from './PathGains';
 import {
   createPathTracker,
-  getChannel,
-  setDelay,
   swapReferencePath,
   trackPaths,
   type PathTracker,
 } from './PathTracker';
 import { setReceived, setSource, type TaperedFrame } from './TaperedFrame';
-import type { TwoPathChannel } from './TwoPathChannel';
+import { computeDelayResponse, type TwoPathChannel } from './TwoPathChannel';
 
 /**
  * Returns the channel of a frame's `samples` while two paths explain the signal
@@ -24,7 +22,9 @@ export type MultipathEstimator = (
 ) => TwoPathChannel | null;
 
 const PROFILE_INTERVAL_FRAME_COUNT = 4;
-const DELAY_INTERVAL_FRAME_COUNT = 4;
+/** Until it shows a margin, the costly tracker runs a third of the time. */
+const TRIAL_FRAME_COUNT = 16;
+const TRIAL_INTERVAL_FRAME_COUNT = 48;
 /** A steadier envelope holds no second path above about -20 dB. */
 const MIN_DISPERSION = 0.02;
 /** Noise reaches one of these two limits at a time, never both. */
@@ -70,7 +70,7 @@ export function createMultipathEstimator(
         Math.abs(lag - trackedLag) > DELAY_CAPTURE_SAMPLE_COUNT &&
         rippleFractions[lag] > DELAY_RESTART_RATIO * rippleFractions[trackedLag]
       ) {
-        setDelay(tracker, Math.sign(tracker.delaySampleCount) * lag);
+        tracker.delaySampleCount = Math.sign(tracker.delaySampleCount) * lag;
       }
     }
   }
@@ -95,7 +95,10 @@ export function createMultipathEstimator(
       frameIndex % PROFILE_INTERVAL_FRAME_COUNT === 0 &&
       (tracker !== null ||
         measureEnvelope(samples).dispersion > MIN_DISPERSION);
-    if (isProfileDue || tracker !== null) {
+    const isTrackerDue =
+      meanMargin > RELEASE_MARGIN ||
+      frameIndex % TRIAL_INTERVAL_FRAME_COUNT < TRIAL_FRAME_COUNT;
+    if (isProfileDue || (isTrackerDue && tracker !== null)) {
       setReceived(frame, samples);
     }
     if (isProfileDue) {
@@ -103,11 +106,18 @@ export function createMultipathEstimator(
       profile.addFrame(frame);
       searchForPath();
     }
-    if (tracker === null) {
+    if (tracker === null || !isTrackerDue) {
       return null;
     }
-    trackPaths(tracker, frame, frameIndex % DELAY_INTERVAL_FRAME_COUNT === 1);
+    trackPaths(tracker, frame);
     updateEngagement(tracker);
-    return isEngaged ? getChannel(tracker, frame, tracker.fit.gains) : null;
+    if (!isEngaged) {
+      return null;
+    }
+    return {
+      gains: tracker.fit.gains,
+      noisePower: tracker.noisePower,
+      delayResponse: computeDelayResponse(tracker.delaySampleCount),
+    };
   };
 }

@@ -1,5 +1,7 @@
 'worklet';
 
+import { MIN_POWER } from '@spectrum/Decibels';
+
 import {
   add,
   computePower,
@@ -31,7 +33,6 @@ export interface GainEstimate {
 export interface Observation {
   gram: PathMatrix;
   correlations: PathPair;
-  receivedPower: number;
 }
 
 function invertMatrix({ diagonal, cross }: PathMatrix): PathMatrix {
@@ -84,9 +85,9 @@ export function applyObservation(
   return { gains: applyMatrix(covariance, weightedGains), covariance };
 }
 
-/** Returns the received power that `gains` leave unexplained. */
-export function computeResidualPower(
-  { gram, correlations, receivedPower }: Observation,
+/** Returns the received power that `gains` explain. */
+export function computeExplainedPower(
+  { gram, correlations }: Observation,
   gains: PathPair,
 ): number {
   const { reference, other } = addScaledPair(
@@ -94,8 +95,7 @@ export function computeResidualPower(
     correlations,
     -2,
   );
-  return (
-    receivedPower +
+  return -(
     multiply(conjugate(gains.reference), reference).real +
     multiply(conjugate(gains.other), other).real
   );
@@ -107,7 +107,7 @@ export function reverseGains({ reference, other }: PathPair): PathPair {
 }
 
 export function computeTotalPower({ reference, other }: PathPair): number {
-  return computePower(reference) + computePower(other);
+  return computePower(reference) + computePower(other) + MIN_POWER;
 }
 
 export function computeOtherFraction(gains: PathPair): number {

@@ -1,22 +1,28 @@
 'worklet';
 
-import type { BasebandBlock } from '../Baseband';
+import { createBasebandBlock, type BasebandBlock } from '../Baseband';
 import { scale } from './Complex';
-import type { Observation, PathPair } from './PathGains';
+import {
+  computeTotalPower,
+  type Observation,
+  type PathPair,
+} from './PathGains';
 import { FRAME_SAMPLE_COUNT, type TaperedFrame } from './TaperedFrame';
 
-/** Writes the frequency response of a delay, which may be fractional or negative. */
-export function fillDelayResponse(
-  { real, imaginary }: BasebandBlock,
-  delaySampleCount: number,
-): void {
+/** A fit's residual lacks the part of the noise that lies along the phase. */
+const TOTAL_NOISE_FACTOR = 1.7;
+
+/** Returns the frequency response of a delay, which may be fractional or negative. */
+export function computeDelayResponse(delaySampleCount: number): BasebandBlock {
+  const binCount = FRAME_SAMPLE_COUNT;
+  const { real, imaginary } = createBasebandBlock(binCount);
   const step = (-2 * Math.PI * delaySampleCount) / FRAME_SAMPLE_COUNT;
   const stepCosine = Math.cos(step);
   const stepSine = Math.sin(step);
   let cosine = 1;
   let sine = 0;
-  for (let bin = 0; bin <= FRAME_SAMPLE_COUNT / 2; bin++) {
-    const negativeBin = -bin & (FRAME_SAMPLE_COUNT - 1);
+  for (let bin = 0; bin <= binCount / 2; bin++) {
+    const negativeBin = -bin & (binCount - 1);
     real[bin] = cosine;
     imaginary[bin] = sine;
     real[negativeBin] = cosine;
@@ -25,6 +31,7 @@ export function fillDelayResponse(
     sine = cosine * stepSine + sine * stepCosine;
     cosine = nextCosine;
   }
+  return { real, imaginary };
 }
 
 export interface TwoPathChannel {
@@ -35,11 +42,10 @@ export interface TwoPathChannel {
   noisePower: number;
 }
 
-/** Writes the Wiener estimate of the transmitted samples, with magnitude `level`. */
+/** Writes the Wiener estimate of the transmitted samples, at the input's level. */
 export function equalizeFrame(
   { received, transform }: TaperedFrame,
   { gains, delayResponse, noisePower }: TwoPathChannel,
-  level: number,
   { real, imaginary }: BasebandBlock,
 ): void {
   const { real: receivedReal, imaginary: receivedImaginary } = received;
@@ -47,8 +53,10 @@ export function equalizeFrame(
   const { real: referenceReal, imaginary: referenceImaginary } =
     gains.reference;
   const { real: otherReal, imaginary: otherImaginary } = gains.other;
-  const outputScale = level / FRAME_SAMPLE_COUNT;
-  for (let bin = 0; bin < FRAME_SAMPLE_COUNT; bin++) {
+  const binCount = real.length;
+  const outputScale = Math.sqrt(computeTotalPower(gains)) / binCount;
+  const regularization = TOTAL_NOISE_FACTOR * noisePower;
+  for (let bin = 0; bin < binCount; bin++) {
     const cosine = cosines[bin];
     const sine = sines[bin];
     const gainReal = referenceReal + otherReal * cosine - otherImaginary * sine;
@@ -56,7 +64,7 @@ export function equalizeFrame(
       referenceImaginary + otherReal * sine + otherImaginary * cosine;
     const weight =
       outputScale /
-      (gainReal * gainReal + gainImaginary * gainImaginary + noisePower);
+      (gainReal * gainReal + gainImaginary * gainImaginary + regularization);
     const binReal = weight * receivedReal[bin];
     const binImaginary = weight * receivedImaginary[bin];
     real[bin] = binReal * gainReal + binImaginary * gainImaginary;
@@ -67,11 +75,12 @@ export function equalizeFrame(
 
 /** Correlates the frame's source, as each path delays it, with the received signal. */
 export function observePaths(
-  { received, source, binScale, receivedPower }: TaperedFrame,
+  { received, source, binScale }: TaperedFrame,
   { real: cosines, imaginary: sines }: BasebandBlock,
 ): Observation {
   const { real: receivedReal, imaginary: receivedImaginary } = received;
   const { real: sourceReal, imaginary: sourceImaginary } = source;
+  const binCount = cosines.length;
   let powerSum = 0;
   let crossReal = 0;
   let crossImaginary = 0;
@@ -79,7 +88,7 @@ export function observePaths(
   let referenceImaginary = 0;
   let otherReal = 0;
   let otherImaginary = 0;
-  for (let bin = 0; bin < FRAME_SAMPLE_COUNT; bin++) {
+  for (let bin = 0; bin < binCount; bin++) {
     const real = sourceReal[bin];
     const imaginary = sourceImaginary[bin];
     const binReal = receivedReal[bin];
@@ -108,6 +117,5 @@ export function observePaths(
       reference: toMean(referenceReal, referenceImaginary),
       other: toMean(otherReal, otherImaginary),
     },
-    receivedPower,
   };
 }

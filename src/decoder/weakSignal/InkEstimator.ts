@@ -34,8 +34,8 @@ const MIN_PHASE_COUNT = 16;
 const MAX_PHASE_COUNT = 20;
 /** Limits one sample's evidence, so that a click or an echo cannot force a line. */
 const MAX_CONCENTRATION = 10;
-/** Filtered noise fills about half the baseband, so samples are not independent. */
-const INDEPENDENT_SAMPLE_FRACTION = 0.5;
+/** Filtered noise fills only part of the baseband, so samples are not independent. */
+const INDEPENDENT_SAMPLE_FRACTION = 0.6;
 
 /** Edge priors under white paper, and under ink, in the line above. */
 const FALL_UNDER_PAPER = 0.008;
