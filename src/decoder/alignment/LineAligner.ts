@@ -9,9 +9,9 @@ import { createSlantEstimator } from './SlantEstimator';
 import { createSlantTracker } from './SlantTracker';
 
 /** The ±300 ppm of the clocks, plus a margin for a stale stored rate. */
-const MAX_UNMEASURED_ERROR_PPM = 400;
-/** Bounds the error of a rate measured from few or fading phasing lines. */
-const MAX_MEASURED_ERROR_PPM = 40;
+const MAX_UNTRUSTED_ERROR_PPM = 400;
+/** Beyond this, parallel lines slope by design. */
+const MAX_TRUSTED_ERROR_PPM = 40;
 const BAND_SPACING_LINES = 8;
 
 export interface LineAligner {
@@ -46,11 +46,17 @@ function buildAlignment(slope: number, jumps: Jump[]): AlignmentSegment[] {
     });
 }
 
-/** `isPhased` is true when phasing gave the chart's line rate and edge. */
-export function createLineAligner(isPhased: boolean): LineAligner {
-  const maxErrorPpm = isPhased
-    ? MAX_MEASURED_ERROR_PPM
-    : MAX_UNMEASURED_ERROR_PPM;
+/**
+ * `isPhased` is true when phasing gave the chart's edge, and `isRateTrusted` when
+ * it also gave a precise line rate, which fading prevents.
+ */
+export function createLineAligner(
+  isPhased: boolean,
+  isRateTrusted = isPhased,
+): LineAligner {
+  const maxErrorPpm = isRateTrusted
+    ? MAX_TRUSTED_ERROR_PPM
+    : MAX_UNTRUSTED_ERROR_PPM;
   const slantEstimator = createSlantEstimator(
     (maxErrorPpm * LINE_WIDTH_PIXELS) / 1e6,
     BAND_SPACING_LINES,
