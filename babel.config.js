@@ -1,3 +1,4 @@
+const { getHermescPath } = require('./hermesc');
 const { paths } = require('./tsconfig.json').compilerOptions;
 
 // tsconfig.json is the single declaration of the path aliases.
@@ -14,6 +15,11 @@ module.exports = {
     ['module-resolver', { alias, cwd: 'packagejson' }],
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    'react-native-worklets/plugin',
+    // Hermes does not optimize worklets that it evaluates from source, so
+    // release builds precompile them.
+    [
+      'react-native-worklets/plugin',
+      { hermesBytecode: true, getHBCBinary: getHermescPath },
+    ],
   ],
 };

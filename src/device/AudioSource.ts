@@ -1,5 +1,9 @@
 import { Platform } from 'react-native';
-import { AudioManager, AudioRecorder } from 'react-native-audio-api';
+import {
+  AudioManager,
+  AudioRecorder,
+  type Result,
+} from 'react-native-audio-api';
 
 import type { AudioErrorReason, AudioSource } from '@appTypes/Device';
 import { Emitter } from '@utils/Emitter';
@@ -8,7 +12,7 @@ import { createSampleRateCheck } from './SampleRateCheck';
 
 const BUFFERS_PER_SECOND = 10;
 
-function throwOnError(result: { status: string; message?: string }): void {
+function throwOnError(result: Result<unknown>): void {
   if (result.status === 'error') {
     throw new Error(`AudioRecorder failed: ${result.message}`);
   }
@@ -30,6 +34,31 @@ export function createAudioSource(): AudioSource {
     });
   }
 
+  async function startRecorder(sampleRateHz: number) {
+    const isRateCorrect = createSampleRateCheck(sampleRateHz);
+    const format = {
+      sampleRate: sampleRateHz,
+      bufferLength: sampleRateHz / BUFFERS_PER_SECOND,
+      channelCount: 1,
+    };
+    throwOnError(
+      recorder.onAudioReady(format, ({ buffer, numFrames }) => {
+        if (isRateCorrect(numFrames)) {
+          // The library allocates each buffer anew, at exactly `numFrames`.
+          buffers.emit(buffer.getChannelData(0));
+        } else {
+          errors.emit('rateChanged');
+        }
+      }),
+    );
+    throwOnError(await recorder.start());
+  }
+
+  async function releaseSession() {
+    recorder.clearOnAudioReady();
+    await AudioManager.setAudioSessionActivity(false);
+  }
+
   return {
     async start(sampleRateHz) {
       // Measurement mode turns off gain control and voice processing.
@@ -39,29 +68,17 @@ export function createAudioSource(): AudioSource {
         iosOptions: [],
       });
       await AudioManager.setAudioSessionActivity(true);
-
-      const isRateCorrect = createSampleRateCheck(sampleRateHz);
-      const format = {
-        sampleRate: sampleRateHz,
-        bufferLength: sampleRateHz / BUFFERS_PER_SECOND,
-        channelCount: 1,
-      };
-      throwOnError(
-        recorder.onAudioReady(format, ({ buffer, numFrames }) => {
-          if (isRateCorrect(numFrames)) {
-            // The worklet runtime caches buffers by identity, so each is a copy.
-            buffers.emit(buffer.getChannelData(0).slice(0, numFrames));
-          } else {
-            errors.emit('rateChanged');
-          }
-        }),
-      );
-      throwOnError(await recorder.start());
+      try {
+        await startRecorder(sampleRateHz);
+      } catch (error) {
+        // An active recording session silences every other app on iOS.
+        await releaseSession();
+        throw error;
+      }
     },
     async stop() {
       const result = await recorder.stop();
-      recorder.clearOnAudioReady();
-      await AudioManager.setAudioSessionActivity(false);
+      await releaseSession();
       throwOnError(result);
     },
     onBuffer: listener => buffers.subscribe(listener),

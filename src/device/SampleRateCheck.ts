@@ -1,7 +1,7 @@
 const WINDOW_MS = 3000;
 /** 44100 Hz in place of 48000 Hz is 8% off; one late buffer in a window is 3%. */
 const TOLERANCE = 0.04;
-/** Dropped or delayed buffers disturb one or two windows, not four in a row. */
+/** A blocked thread makes one window slow and the next fast, never four alike. */
 const WRONG_WINDOW_LIMIT = 4;
 
 /**
@@ -12,18 +12,20 @@ const WRONG_WINDOW_LIMIT = 4;
 export function createSampleRateCheck(sampleRateHz: number) {
   let windowStartMs = Date.now();
   let windowSampleCount = 0;
-  let wrongWindowCount = 0;
+  let slowWindowCount = 0;
+  let fastWindowCount = 0;
 
   return (bufferSampleCount: number): boolean => {
     windowSampleCount += bufferSampleCount;
     const elapsedMs = Date.now() - windowStartMs;
     if (elapsedMs >= WINDOW_MS) {
       const measuredRateHz = (1000 * windowSampleCount) / elapsedMs;
-      const isWrong = Math.abs(measuredRateHz / sampleRateHz - 1) > TOLERANCE;
-      wrongWindowCount = isWrong ? wrongWindowCount + 1 : 0;
+      const rateError = measuredRateHz / sampleRateHz - 1;
+      slowWindowCount = rateError < -TOLERANCE ? slowWindowCount + 1 : 0;
+      fastWindowCount = rateError > TOLERANCE ? fastWindowCount + 1 : 0;
       windowStartMs += elapsedMs;
       windowSampleCount = 0;
     }
-    return wrongWindowCount < WRONG_WINDOW_LIMIT;
+    return Math.max(slowWindowCount, fastWindowCount) < WRONG_WINDOW_LIMIT;
   };
 }
