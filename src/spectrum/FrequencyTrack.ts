@@ -37,8 +37,9 @@ const RESIDUAL_END_BIN = 23;
 const RESIDUAL_GUARD_BIN_COUNT = 4;
 
 export interface TrackPoint {
-  /** The frequency of the strongest component. */
+  /** The frequency and power of the strongest component. */
   frequencyHz: number;
+  power: number;
   /** Whether `frequencyHz` is at the level of the previous point. */
   isSteady: boolean;
   /** The weighted mean frequency, which follows the mean brightness. */
@@ -124,6 +125,7 @@ export function createFrequencyTracker(): FrequencyTracker {
     const centroidHz = measureCentroid(powers);
     track.push({
       frequencyHz,
+      power: powers[bin - 1] + powers[bin] + powers[bin + 1],
       isSteady: Math.abs(frequencyHz - previousHz) <= LEVEL_TOLERANCE_HZ,
       centroidHz,
       detailHz: clamp(centroidHz - baselineHz, -MAX_DETAIL_HZ, MAX_DETAIL_HZ),

@@ -2,11 +2,8 @@
 
 import type { SignalKind } from '@appTypes/Spectrum';
 
-import {
-  getLastLines,
-  POINTS_PER_LINE,
-  type TrackPoint,
-} from './FrequencyTrack';
+import { getLastLines, type TrackPoint } from './FrequencyTrack';
+import { isFreeOfGray, isLineChart } from './LineChart';
 import { hasShortPeriod, measureLineCorrelation } from './LineCorrelation';
 import {
   isFaxShift,
@@ -18,21 +15,15 @@ import type { SpectralPeak } from './SpectralPeaks';
 
 /** Five standard deviations for other signals, and more than one pulse a line gives. */
 const MIN_CORRELATION = 6.3;
-/** A teleprinter's start and stop bits can recur at the line rate, and score up to 10. */
-const MIN_KEYED_CORRELATION = 11.5;
 /** Less is needed while a picture is under way. */
 const MIN_CONTINUED_CORRELATION = 4;
-/** The last two lines must match too, which a tone after a picture does not. */
-const MIN_LATEST_CORRELATION = 1.5;
+/** A teleprinter's start and stop bits can recur at the line rate, and score up to 10. */
+const MIN_KEYED_CORRELATION = 11.5;
 /** A teleprinter dwells at a second level, at least 170 Hz away; a chart rarely does. */
 const MIN_KEYED_DISTANCE_HZ = 150;
 const MIN_KEYED_FRACTION = 0.12;
-/** Even a line of dense text has this much paper in its margins. */
-const MIN_PAPER_POINT_COUNT = 5;
-/** More than the points that engine rumble disturbs when a phasing pulse fades. */
-const MIN_DETAIL_POINT_COUNT = 9;
-/** Small print averages to gray, but comes with strokes that reach black. */
-const GRAY_SCORE_PER_BLACK_POINT = 5;
+/** A black margin; even an idling teleprinter has twice as many shifted points. */
+const MAX_GRID_BLACK_POINT_COUNT = 4;
 /** Half-and-half phasing, less the points that noise and echo disturb. */
 const MIN_BACKGROUND_POINT_COUNT = 16;
 
@@ -44,17 +35,6 @@ export interface LineStructure {
   /** The color that `profile.modeHz` stands for; null when it may be a gray. */
   modeColor: Color | null;
   profile: LineProfile;
-}
-
-function isInkOnPaper(profile: LineProfile): boolean {
-  return (
-    profile.steadyModeCount >= MIN_PAPER_POINT_COUNT &&
-    profile.steadyModeCount <= POINTS_PER_LINE - MIN_DETAIL_POINT_COUNT &&
-    profile.grayScore <
-      GRAY_SCORE_PER_BLACK_POINT * (profile.shiftedDownCount + 1) &&
-    profile.shiftedUpCount <= profile.shiftedDownCount &&
-    profile.detailBiasHz < 0
-  );
 }
 
 /** Returns the background color of a line that has a pulse of the other color. */
@@ -69,20 +49,23 @@ function findPulseBackground(
     shiftedUpCount,
     shiftsHz,
   } = profile;
-  const direction = Math.sign(shiftedUpCount - shiftedDownCount);
-  // Rumble gives points shifted down too, but neither steady ones nor a peak.
-  const hasPulseLevel =
-    (direction > 0 && shiftedUpCount > 1) ||
-    shiftsHz.length > 0 ||
-    peaks.some(peak => isFaxShift(direction * (peak.frequencyHz - modeHz)));
   if (
-    direction === 0 ||
-    !hasPulseLevel ||
-    steadyModeCount < MIN_BACKGROUND_POINT_COUNT
+    steadyModeCount < MIN_BACKGROUND_POINT_COUNT ||
+    shiftedUpCount === shiftedDownCount
   ) {
     return null;
   }
-  return direction > 0 ? 'black' : 'white';
+  if (shiftedUpCount > shiftedDownCount) {
+    const hasWhitePeak = peaks.some(peak =>
+      isFaxShift(peak.frequencyHz - modeHz),
+    );
+    return hasWhitePeak || shiftedUpCount > 1 ? 'black' : null;
+  }
+  // Rumble gives points shifted down too, but neither steady ones nor a peak.
+  const hasBlackPeak = peaks.some(peak =>
+    isFaxShift(modeHz - peak.frequencyHz),
+  );
+  return hasBlackPeak || shiftsHz.length > 0 ? 'white' : null;
 }
 
 function isKeyed(track: TrackPoint[], modeHz: number): boolean {
@@ -96,7 +79,7 @@ function isKeyed(track: TrackPoint[], modeHz: number): boolean {
 
 function isPicture(
   track: TrackPoint[],
-  modeHz: number,
+  profile: LineProfile,
   previousSignal: SignalKind,
 ): boolean {
   const correlation = measureLineCorrelation(track);
@@ -106,11 +89,17 @@ function isPicture(
   if (correlation < MIN_CORRELATION) {
     return false;
   }
-  const mayBeTeleprinter =
-    previousSignal !== 'phasing' &&
-    correlation < MIN_KEYED_CORRELATION &&
-    isKeyed(track, modeHz);
-  return !mayBeTeleprinter && !hasShortPeriod(track);
+  if (previousSignal === 'phasing') {
+    return true;
+  }
+  if (correlation < MIN_KEYED_CORRELATION && isKeyed(track, profile.modeHz)) {
+    return false;
+  }
+  // Evenly spaced meridians have a short period too.
+  const mayBeGrid =
+    profile.shiftedDownCount <= MAX_GRID_BLACK_POINT_COUNT &&
+    isLineChart(track, profile);
+  return mayBeGrid || !hasShortPeriod(track);
 }
 
 /** Looks for phasing or a picture in `track`; `previousSignal` adds hysteresis. */
@@ -124,15 +113,11 @@ export function analyzeLineStructure(
   if (background && hasPhasingPattern(track, profile.modeHz)) {
     return { kind: 'phasing', modeColor: background, profile };
   }
-  const isChart =
-    isInkOnPaper(profile) &&
-    measureLineCorrelation(getLastLines(track, 2)) >= MIN_LATEST_CORRELATION;
-  if (isPicture(track, profile.modeHz, previousSignal)) {
-    return { kind: 'picture', modeColor: isChart ? 'white' : null, profile };
+  if (isPicture(track, profile, previousSignal)) {
+    const modeColor = isLineChart(track, profile) ? 'white' : null;
+    return { kind: 'picture', modeColor, profile };
   }
   // A large turn of the dial breaks the phasing pattern for two lines.
-  const isPhasingLine =
-    previousSignal === 'phasing' &&
-    profile.grayScore < GRAY_SCORE_PER_BLACK_POINT;
+  const isPhasingLine = previousSignal === 'phasing' && isFreeOfGray(profile);
   return { kind: null, modeColor: isPhasingLine ? background : null, profile };
 }

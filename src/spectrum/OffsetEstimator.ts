@@ -34,8 +34,8 @@ const MAX_MODE_BIAS_HZ = 70;
 const SPARSE_LINE_POINT_COUNT = 30;
 const MIN_EXACT_PAIR_COUNT = 4;
 const MIN_EXACT_PAIR_FRACTION = 0.4;
-/** A smaller drop of the center is drift rather than a gray line. */
-const MIN_GRAY_DROP_HZ = 20;
+/** A level nearer than this to black or white is drift rather than a gray. */
+const MIN_GRAY_DISTANCE_HZ = 20;
 /** Tighter than a level's tolerance, as a single point is enough to match. */
 const POINT_TOLERANCE_HZ = 5;
 
@@ -82,14 +82,15 @@ function isPictureArtifact(
   next: Tuning,
   { track }: SignalEvidence,
 ): boolean {
-  const changeHz = next.centerHz - current.centerHz;
+  const dropHz = current.centerHz - next.centerHz;
   const isBiasedMode =
     current.isPrecise &&
     !next.isPrecise &&
-    Math.abs(changeHz) <= MAX_MODE_BIAS_HZ;
+    Math.abs(dropHz) <= MAX_MODE_BIAS_HZ;
   // A light gray line lowers the mode, but leaves the margins where they were.
   const isGrayLine =
-    changeHz <= -MIN_GRAY_DROP_HZ &&
+    dropHz >= MIN_GRAY_DISTANCE_HZ &&
+    dropHz <= current.shiftHz - MIN_GRAY_DISTANCE_HZ &&
     getLastLines(track, 1).some(
       point =>
         point.isSteady &&

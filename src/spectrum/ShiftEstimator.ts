@@ -2,6 +2,7 @@
 
 import { computeMean } from '@utils/Statistics';
 
+import { getLastLines, LEVEL_TOLERANCE_HZ } from './FrequencyTrack';
 import { isFaxShift, MAX_SHIFT_HZ, MIN_SHIFT_HZ } from './LineProfile';
 import type { SignalEvidence } from './SignalEvidence';
 
@@ -12,12 +13,21 @@ const MIN_WIDE_FRACTION = 0.7;
 const MIN_WIDE_FRAME_FRACTION = 0.25;
 const CONCLUSIVE_WIDE_FRAME_COUNT = 100;
 
-/** Prefers the track, which echo disturbs less; short black runs only give a peak. */
-function measureShift({ lines, peaks }: SignalEvidence): number | undefined {
+function measureShift({ lines, peaks, track }: SignalEvidence): number | null {
   const { modeHz, shiftsHz } = lines.profile;
-  return shiftsHz.length > 0
-    ? computeMean(shiftsHz)
-    : peaks.map(peak => Math.abs(peak.frequencyHz - modeHz)).find(isFaxShift);
+  if (shiftsHz.length > 0) {
+    return computeMean(shiftsHz);
+  }
+  // Shorter runs still give a peak; a track point must agree, or it may be a resonance.
+  const shiftedPeak = peaks.find(
+    peak =>
+      isFaxShift(Math.abs(peak.frequencyHz - modeHz)) &&
+      getLastLines(track, 1).some(
+        point =>
+          Math.abs(point.frequencyHz - peak.frequencyHz) <= LEVEL_TOLERANCE_HZ,
+      ),
+  );
+  return shiftedPeak ? Math.abs(shiftedPeak.frequencyHz - modeHz) : null;
 }
 
 /** Creates an estimate of one station's distance from black to white, in Hz. */
@@ -27,9 +37,9 @@ export function createShiftEstimator(): (evidence: SignalEvidence) => number {
   let wideCount = 0;
   let wideSumHz = 0;
 
-  function addFrame(shiftHz: number | undefined): void {
+  function addFrame(shiftHz: number | null): void {
     frameCount++;
-    if (shiftHz === undefined) {
+    if (shiftHz === null) {
       return;
     }
     measuredCount++;
