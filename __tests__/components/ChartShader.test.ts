@@ -37,8 +37,8 @@ function drawStrip(options) {
     pixels: lines.getStrip(STRIP_INDEX),
   });
   const strip = texture.makeShaderOptions(
-    TileMode.Decal,
-    TileMode.Decal,
+    TileMode.Clamp,
+    TileMode.Clamp,
     FilterMode.Nearest,
     MipmapMode.None,
   );
@@ -46,7 +46,7 @@ function drawStrip(options) {
   const canvas = surface.getCanvas();
   canvas.translate(0, -FIRST_LINE);
   for (const run of splitIntoRuns(options.alignment, STRIP_INDEX, ROW_COUNT)) {
-    const uniforms = createUniforms(run, { ...options, screenPixelSize: 1 });
+    const uniforms = createUniforms(run, options);
     const paint = Skia.Paint();
     paint.setShader(
       CHART_SHADER.makeShaderWithChildren(
@@ -82,6 +82,7 @@ const renderOptions = fc.record({
   bwEnabled: fc.boolean(),
   bwThreshold: fc.nat(255),
   inverted: fc.boolean(),
+  screenPixelSize: fc.constantFrom(0.5, 1),
   rotationDegrees: fc.constant(0),
 });
 

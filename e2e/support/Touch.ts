@@ -4,6 +4,7 @@ import type { Locator } from '@playwright/test';
 type Offset = [x: number, y: number];
 
 const MOVE_COUNT = 10;
+const REST_MS = 200;
 
 /** Sends real touch events; each frame holds the position of every finger. */
 async function createToucher(target: Locator) {
@@ -41,6 +42,8 @@ export async function moveFingers(target: Locator, paths: [Offset, Offset][]) {
 
 export async function dragFinger(target: Locator, from: Offset, to: Offset) {
   const liftFinger = await moveFingers(target, [[from, to]]);
+  // Chromium swallows the tap that follows a fling, so the finger rests first.
+  await target.page().waitForTimeout(REST_MS);
   await liftFinger();
 }
 

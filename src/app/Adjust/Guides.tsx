@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '@components/Layout';
 import { COLORS } from '@utils/Theme';
 
-const GUIDE_COUNT = 5;
+const GUIDE_COUNT = 6;
 
 /** True verticals to compare the chart's edge and meridians with. */
 export default function Guides() {

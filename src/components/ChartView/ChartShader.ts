@@ -7,8 +7,8 @@ import { wrapUnsigned } from '@utils/Numbers';
 import { compileShader } from '../SkiaResources';
 
 /**
- * The GPU twin of `renderChart`. Each screen pixel takes 3 x 3 samples so that
- * thin lines survive zooming out; in B/W, three dark samples make it black.
+ * The GPU twin of `renderChart`. Zoomed out, a screen pixel takes 3 x 3 samples
+ * so that thin lines survive; in B/W, three dark samples make it black.
  */
 export const CHART_SHADER = compileShader(`
 uniform shader strip;
@@ -35,6 +35,10 @@ float readLevel(float2 position) {
 }
 
 half4 main(float2 position) {
+  if (screenPixelSize < 1) {
+    float level = readLevel(position);
+    return half4(half3(mix(level / 255, step(bwThreshold, level), bwEnabled)), 1);
+  }
   float levelSum = 0;
   float whiteCount = 0;
   for (int y = -1; y <= 1; y++) {

@@ -44,7 +44,12 @@ function RunRect({ run, texture, options }: RunRectProps) {
       antiAlias={false}
     >
       <Shader source={CHART_SHADER} uniforms={uniforms}>
-        <ImageShader image={texture} sampling={NEAREST_SAMPLING} />
+        <ImageShader
+          image={texture}
+          tx="clamp"
+          ty="clamp"
+          sampling={NEAREST_SAMPLING}
+        />
       </Shader>
     </Rect>
   );

@@ -74,15 +74,19 @@ function usePan(
 ) {
   // Non-null while a sideways drag is changing the start column.
   const initialColumn = useSharedValue<number | null>(null);
+  const touchStart = useSharedValue({ x: 0, y: 0 });
   return usePanGesture({
     maxPointers: 1,
-    onBegin: () => {
+    onBegin: event => {
+      touchStart.set({ x: event.x, y: event.y });
       // A touch stops momentum.
       x.set(placement.get().x);
       y.set(placement.get().y);
     },
     onActivate: event => {
-      const isSideways = Math.abs(event.velocityX) > Math.abs(event.velocityY);
+      const isSideways =
+        Math.abs(event.x - touchStart.get().x) >
+        Math.abs(event.y - touchStart.get().y);
       initialColumn.set(
         draggedStartColumn && isSideways ? draggedStartColumn.get() : null,
       );

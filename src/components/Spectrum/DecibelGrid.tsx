@@ -5,7 +5,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { ScaledTrace } from '@services/tuning/TraceScale';
-import { COLORS } from '@utils/Theme';
+import { COLORS, SPACING } from '@utils/Theme';
 
 import AppText from '../AppText';
 
@@ -32,7 +32,12 @@ function GridLine({
   });
   return (
     <Animated.View style={[styles.line, position]}>
-      <AppText variant="axis" tone="quiet" allowFontScaling={false}>
+      <AppText
+        variant="axis"
+        tone="quiet"
+        allowFontScaling={false}
+        style={styles.label}
+      >
         −{-levelDb} dB
       </AppText>
     </Animated.View>
@@ -50,6 +55,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: '100%',
     borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: COLORS.LINE.SUBTLE,
+    borderTopColor: COLORS.LINE.GRID,
+  },
+  label: {
+    alignSelf: 'flex-start',
+    paddingRight: SPACING.XS,
+    backgroundColor: COLORS.SURFACE.CARD,
   },
 });

@@ -66,7 +66,6 @@ export default function TracePlot({ size, showsPeakHold }: TracePlotProps) {
 
   return (
     <>
-      <DecibelGrid trace={trace} height={size.height} />
       <Svg
         width={size.width}
         height={size.height}
@@ -105,6 +104,7 @@ export default function TracePlot({ size, showsPeakHold }: TracePlotProps) {
           strokeLinejoin="round"
         />
       </Svg>
+      <DecibelGrid trace={trace} height={size.height} />
     </>
   );
 }
