@@ -4,12 +4,12 @@ import { createBasebandBlock } from '../Baseband';
 import { FRAME_SAMPLE_COUNT, type Spectrum } from './Frame';
 import { type Residual, WINDOW_ENERGY } from './Residual';
 
-/** A memory of about 14 updates. */
-const FORGETTING_FACTOR = 0.93;
+/** A memory of about 10 updates. */
+const FORGETTING_FACTOR = 0.9;
 /** The limiter reveals only the amplitude half of the remaining echo. */
 const STEP_SIZE = 2;
 /** Bins with less than this share of the mean excitation adapt more slowly. */
-const EXCITATION_FLOOR_FRACTION = 0.1;
+const EXCITATION_FLOOR_FRACTION = 0.25;
 /** Bounds the weight of a noiseless frame to that of one at about 22 dB SNR. */
 const MIN_AMPLITUDE_VARIANCE = 0.003;
 
@@ -19,6 +19,7 @@ export interface ChannelEstimate {
   /** Per bin, the weighted reference power that `response` is based on. */
   excitations: Float32Array;
   meanExcitation: number;
+  updateCount: number;
 }
 
 /** Starts from a flat response. */
@@ -29,6 +30,7 @@ export function createChannelEstimate(): ChannelEstimate {
     response,
     excitations: new Float32Array(FRAME_SAMPLE_COUNT),
     meanExcitation: 0,
+    updateCount: 0,
   };
 }
 
@@ -45,6 +47,7 @@ export function updateChannelEstimate(
   const weight = 1 / (amplitudeVariance + MIN_AMPLITUDE_VARIANCE);
   estimate.meanExcitation =
     forgettingFactor * estimate.meanExcitation + weight * WINDOW_ENERGY;
+  estimate.updateCount++;
   const excitationFloor = EXCITATION_FLOOR_FRACTION * estimate.meanExcitation;
   const weightedStepSize = STEP_SIZE * weight;
 

@@ -17,14 +17,6 @@ import {
 } from './Frame';
 import { createFrameEqualizer } from './FrameEqualizer';
 
-/** Many wrong channels would flatten the envelope of a start or stop tone. */
-const UNINFORMATIVE_SIGNALS: SignalKind[] = [
-  'nothing',
-  'noise',
-  'startTone',
-  'stopTone',
-];
-
 /** Removes loudspeaker coloring and cabin echo, learned from the signal. */
 export function createEchoEqualizer(): BasebandStage {
   const equalizer = createFrameEqualizer();
@@ -33,9 +25,9 @@ export function createEchoEqualizer(): BasebandStage {
   const overlap = createBasebandBlock(OVERLAP_SAMPLE_COUNT);
   let outputIndex = 0;
 
-  function processHop(canLearn: boolean): void {
+  function processHop(signal: SignalKind): void {
     const wasEngaged = equalizer.isEngaged();
-    const frame = equalizer.processFrame(input, canLearn);
+    const frame = equalizer.processFrame(input, signal);
     copyBlock(frame.hop, output);
     if (wasEngaged || equalizer.isEngaged()) {
       applyCrossfade(overlap, output);
@@ -51,7 +43,7 @@ export function createEchoEqualizer(): BasebandStage {
       appendBlock(input.samples, block);
       outputIndex = (outputIndex + BLOCK_SAMPLE_COUNT) % HOP_SAMPLE_COUNT;
       if (outputIndex === 0) {
-        processHop(!UNINFORMATIVE_SIGNALS.includes(signal));
+        processHop(signal);
       }
       copyBlock(getBlockView(output, outputIndex, BLOCK_SAMPLE_COUNT), block);
     },

@@ -14,14 +14,16 @@ const NOISE_DISTORTION_WEIGHT = 1.5;
 const BENEFIT_SMOOTHING_FACTOR = 0.25;
 /** Fading alone averages 0.1, with bursts of 0.6; a cabin sustains 0.5 to 0.9. */
 const ENGAGE_BENEFIT = 0.3;
-const RESET_BENEFIT = -0.1;
+const RESTART_BENEFIT = -0.1;
 /** More than such a burst accumulates. */
 const ENGAGE_CONFIDENCE = 2.5;
 export const MAX_CONFIDENCE = 7;
+/** A new estimate helps within about 8 updates, or rarely at all. */
+const MIN_STALLED_UPDATE_COUNT = 24;
 /** The filter has converged if it leaves less than this share of the ripple. */
 const CONVERGED_RIPPLE_FRACTION = 0.25;
 /** About 20 s of blank paper or dead air suspend the filter. */
-const MAX_ECHO_FREE_COUNT = 30;
+const MAX_ECHO_FREE_COUNT = 70;
 
 /** What is known of the effect of the current channel estimate. */
 export interface Evidence {
@@ -31,7 +33,6 @@ export interface Evidence {
   confidence: number;
   isEngaged: boolean;
   isConverged: boolean;
-  comparisonCount: number;
   /** Consecutive measured frames without echo. */
   echoFreeCount: number;
 }
@@ -42,7 +43,6 @@ export function createEvidence(confidence: number): Evidence {
     confidence,
     isEngaged: false,
     isConverged: false,
-    comparisonCount: 0,
     echoFreeCount: 0,
   };
 }
@@ -85,17 +85,24 @@ export function addComparison(
   evidence.isConverged =
     !hasEcho(output) ||
     output.ripple < CONVERGED_RIPPLE_FRACTION * input.ripple;
-  evidence.comparisonCount++;
   evidence.echoFreeCount = 0;
 }
 
 export function addEchoFreeFrame(evidence: Evidence): void {
   if (++evidence.echoFreeCount > MAX_ECHO_FREE_COUNT) {
+    evidence.confidence = Math.max(evidence.confidence, 0);
     evidence.isEngaged = false;
   }
 }
 
 /** True after the phone was moved or the estimate locked onto a wrong channel. */
-export function isEstimateHarmful(evidence: Evidence): boolean {
-  return evidence.benefit < RESET_BENEFIT;
+export function shouldRestart(
+  { benefit, confidence }: Evidence,
+  updateCount: number,
+): boolean {
+  const isStalled =
+    updateCount >= MIN_STALLED_UPDATE_COUNT &&
+    benefit < ENGAGE_BENEFIT &&
+    confidence < ENGAGE_CONFIDENCE;
+  return isStalled || benefit < RESTART_BENEFIT;
 }

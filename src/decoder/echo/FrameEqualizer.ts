@@ -1,5 +1,6 @@
 'worklet';
 
+import type { SignalKind } from '@appTypes/Spectrum';
 import { createFft } from '@utils/Fft';
 
 import {
@@ -11,7 +12,7 @@ import {
   addEchoFreeFrame,
   createEvidence,
   hasEcho,
-  isEstimateHarmful,
+  shouldRestart,
 } from './Evidence';
 import {
   createFrame,
@@ -25,12 +26,16 @@ import { createResponseDenoiser } from './ResponseDenoiser';
 import { measureRipple } from './Ripple';
 import { getUpdateIntervalHops } from './UpdateSchedule';
 
+const DEAD_AIR_SIGNALS: SignalKind[] = ['nothing', 'noise'];
+/**
+ * Many wrong channels give a periodic signal a flat envelope, so it can test
+ * an estimate but must not train one.
+ */
+const PERIODIC_SIGNALS: SignalKind[] = ['startTone', 'phasing', 'stopTone'];
+
 export interface FrameEqualizer {
-  /**
-   * Returns the equalized frame while engaged, and otherwise `input`. Nothing
-   * is learned unless `canLearn`.
-   */
-  processFrame(input: Frame, canLearn: boolean): Frame;
+  /** Returns the equalized frame while engaged, and otherwise `input`. */
+  processFrame(input: Frame, signal: SignalKind): Frame;
   isEngaged(): boolean;
 }
 
@@ -44,35 +49,39 @@ export function createFrameEqualizer(): FrameEqualizer {
   let evidence = createEvidence(0);
   let hopsUntilUpdate = FRAME_SAMPLE_COUNT / HOP_SAMPLE_COUNT;
 
-  function equalizeAndUpdate(input: Frame, canLearn: boolean): void {
+  function equalizeAndUpdate(input: Frame, signal: SignalKind): void {
+    const { response, updateCount } = estimate;
+    const isPeriodic = PERIODIC_SIGNALS.includes(signal);
+    const isInformative = isPeriodic
+      ? updateCount > 0
+      : !DEAD_AIR_SIGNALS.includes(signal);
     const before = measureRipple(input.center);
-    if (!evidence.isEngaged && !(canLearn && hasEcho(before))) {
+    if (!evidence.isEngaged && !(isInformative && hasEcho(before))) {
       addEchoFreeFrame(evidence);
       return;
     }
-    const { response } = estimate;
     const spectrum = applyInverseFilter(input, response, equalized);
     const after = measureRipple(equalized.center);
-    if (!canLearn || !(hasEcho(before) || hasEcho(after))) {
+    if (!isInformative || !(hasEcho(before) || hasEcho(after))) {
       addEchoFreeFrame(evidence);
       return;
     }
     addComparison(evidence, before, after);
-    if (isEstimateHarmful(evidence)) {
+    if (shouldRestart(evidence, updateCount)) {
       estimate = createChannelEstimate();
       evidence = createEvidence(evidence.confidence);
-      return;
+    } else if (!isPeriodic) {
+      const residual = measureResidual(spectrum, response, equalized.samples);
+      updateChannelEstimate(estimate, residual);
+      denoiseResponse(response);
     }
-    const residual = measureResidual(spectrum, response, equalized.samples);
-    updateChannelEstimate(estimate, residual);
-    denoiseResponse(response);
   }
 
   return {
-    processFrame(input, canLearn) {
+    processFrame(input, signal) {
       if (--hopsUntilUpdate === 0) {
-        equalizeAndUpdate(input, canLearn);
-        hopsUntilUpdate = getUpdateIntervalHops(evidence);
+        equalizeAndUpdate(input, signal);
+        hopsUntilUpdate = getUpdateIntervalHops(evidence, estimate.updateCount);
       } else if (evidence.isEngaged) {
         applyInverseFilter(input, estimate.response, equalized);
       }

@@ -14,22 +14,27 @@ const MIN_IDLE_ECHO_FREE_COUNT = 3;
 // successive updates see different parts of the line.
 const ACQUISITION_INTERVAL_HOPS = 1;
 const TRACKING_INTERVAL_HOPS = 2;
-const IDLE_INTERVAL_HOPS = 5;
+const CONVERGED_INTERVAL_HOPS = 5;
 const BACKOFF_INTERVAL_HOPS = 9;
 
 /** An update costs more than filtering, so it runs only as often as it helps. */
-export function getUpdateIntervalHops(evidence: Evidence): number {
+export function getUpdateIntervalHops(
+  evidence: Evidence,
+  updateCount: number,
+): number {
   if (evidence.echoFreeCount >= MIN_IDLE_ECHO_FREE_COUNT) {
-    return IDLE_INTERVAL_HOPS;
+    return TRACKING_INTERVAL_HOPS;
   }
   if (!evidence.isEngaged && evidence.confidence < BACKOFF_CONFIDENCE) {
     return BACKOFF_INTERVAL_HOPS;
   }
-  if (evidence.comparisonCount < ACQUISITION_UPDATE_COUNT) {
+  if (updateCount < ACQUISITION_UPDATE_COUNT) {
     return ACQUISITION_INTERVAL_HOPS;
   }
-  if (evidence.comparisonCount < SETTLING_UPDATE_COUNT) {
+  if (updateCount < SETTLING_UPDATE_COUNT) {
     return TRACKING_INTERVAL_HOPS;
   }
-  return evidence.isConverged ? IDLE_INTERVAL_HOPS : TRACKING_INTERVAL_HOPS;
+  return evidence.isConverged
+    ? CONVERGED_INTERVAL_HOPS
+    : TRACKING_INTERVAL_HOPS;
 }
