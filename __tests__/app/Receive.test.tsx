@@ -57,6 +57,15 @@ test('the microphone closes on a screen that does not need it', async () => {
   expect(device.audioSource.isOpen).toBe(false);
 });
 
+test('the microphone stays open from Receive to Tuning', async () => {
+  const { device } = await renderApp();
+  const stop = jest.spyOn(device.audioSource, 'stop');
+
+  await pressButton(/^Tuning/);
+
+  expect(stop).not.toHaveBeenCalled();
+});
+
 test('reception goes on while another screen is open', async () => {
   const app = await receiveManualChart();
   const { lineCount } = app.recorder.arrivingChart.state;

@@ -37,8 +37,8 @@ export default function AppText({
 }
 
 const variants = StyleSheet.create({
-  display: { fontSize: 26, fontWeight: '600' },
-  title: { fontSize: 21, fontWeight: '600' },
+  display: { fontSize: 24, fontWeight: '600' },
+  title: { fontSize: 20, fontWeight: '600' },
   heading: { fontSize: 16, fontWeight: '600' },
   body: { fontSize: 15 },
   label: { fontSize: 14, fontWeight: '600' },

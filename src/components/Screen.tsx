@@ -40,7 +40,7 @@ export default function Screen({
             role="heading"
             variant="title"
             isCompact
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}
           >
             {title}

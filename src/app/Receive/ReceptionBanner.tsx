@@ -40,7 +40,7 @@ export default function ReceptionBanner() {
   }
   if (status === 'listening' && isPictureOnAir) {
     return (
-      <Banner tone="accent" title="A chart is already on the air">
+      <Banner tone="accent" title="A chart is on the air">
         <Button
           label="Receive the rest"
           variant="link"

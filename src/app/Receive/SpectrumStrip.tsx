@@ -73,5 +73,5 @@ export default function SpectrumStrip() {
 
 const styles = StyleSheet.create({
   strip: { gap: 2, paddingVertical: SPACING.S },
-  peak: { minWidth: 112 },
+  peak: { minWidth: 106 },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ScreenProps } from '@appTypes/Navigation';
 import { useIsLandscape } from '@components/hooks/useIsLandscape';
@@ -28,12 +28,20 @@ function ReceiveContent() {
     <View style={layout.content}>
       <SpectrumStrip />
       <StatusRow chart={latestChart} />
-      <ReceptionBanner />
-      <StorageBanner visibleChart={latestChart} />
     </View>
   );
   const chartArea = (
     <View style={layout.fill}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.banners}
+        contentContainerStyle={[layout.content, styles.bannerList]}
+      >
+        <ReceptionBanner />
+        <StorageBanner visibleChart={latestChart} />
+        {/* Adds a gap below the last banner, and none without banners. */}
+        <View />
+      </ScrollView>
       {latestChart ? (
         <LiveChart
           key={latestChart.state.id}
@@ -103,3 +111,8 @@ export default function ReceiveScreen({ navigation }: ScreenProps<'Receive'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  banners: { flexGrow: 0 },
+  bannerList: { paddingBottom: 0 },
+});

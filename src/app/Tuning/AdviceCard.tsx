@@ -31,8 +31,6 @@ export default function AdviceCard() {
           variant="display"
           tone={tone === 'quiet' ? 'primary' : tone}
           isCentered
-          numberOfLines={1}
-          adjustsFontSizeToFit
         >
           {headline}
         </AppText>

@@ -16,8 +16,10 @@ interface CursorProps {
 /** Reads out the frequency and level under the finger. */
 export default function Cursor({ pointIndex }: CursorProps) {
   const [levelDb, setLevelDb] = useState<number | null>(null);
-  useSpectrumFrames(({ traceDb }) =>
-    setLevelDb(Math.round(traceDb[pointIndex])),
+  useSpectrumFrames(({ trace }) =>
+    setLevelDb(
+      Math.round(trace.floorDb + trace.heights[pointIndex] * trace.spanDb),
+    ),
   );
   const frequencyHz = TRACE_MIN_HZ + pointIndex * TRACE_STEP_HZ;
 

@@ -11,18 +11,15 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import AppText from '@components/AppText';
 import { useLayoutSize } from '@components/hooks/useLayoutSize';
+import { useServices } from '@components/hooks/useServices';
 import {
   compileShader,
   createTexture,
   releaseTexture,
 } from '@components/SkiaResources';
 import { useSpectrumFrames } from '@components/Spectrum/useSpectrumFrames';
-import { createGrayImage } from '@picture/GrayImage';
-import { FRAME_RATE_HZ, TRACE_POINT_COUNT } from '@spectrum/TraceFormat';
-import { MAX_GRAY_LEVEL } from '@utils/FaxFormat';
+import { WATERFALL_SECONDS } from '@services/tuning/TuningService';
 import { COLORS, RADIUS, SPACING } from '@utils/Theme';
-
-const HISTORY_SECONDS = 20;
 
 const PALETTE_SHADER = compileShader(`
 uniform shader levels;
@@ -42,27 +39,17 @@ interface WaterfallProps {
   height: number;
 }
 
-/** The recent traces as rows of brightness, newest on top. */
 export default function Waterfall({ height }: WaterfallProps) {
   const [size, handleLayout] = useLayoutSize();
-  const [rows] = useState(() =>
-    createGrayImage(TRACE_POINT_COUNT, HISTORY_SECONDS * FRAME_RATE_HZ),
-  );
-  const [blankTexture] = useState(() => createTexture(rows));
-  const texture = useSharedValue(blankTexture);
+  const { waterfall } = useServices().tuning;
+  const [initialTexture] = useState(() => createTexture(waterfall));
+  const texture = useSharedValue(initialTexture);
   // Reading the shared value from this thread would wait for the UI thread.
-  const latestTexture = useRef(blankTexture);
+  const latestTexture = useRef(initialTexture);
 
-  useSpectrumFrames(({ trace }) => {
-    rows.pixels.set(
-      rows.pixels.subarray(0, -TRACE_POINT_COUNT),
-      TRACE_POINT_COUNT,
-    );
-    rows.pixels.set(
-      trace.heights.map(level => Math.min(level, 1) * MAX_GRAY_LEVEL),
-    );
+  useSpectrumFrames(() => {
     releaseTexture(latestTexture.current);
-    latestTexture.current = createTexture(rows);
+    latestTexture.current = createTexture(waterfall);
     texture.set(latestTexture.current);
   });
   useEffect(() => () => releaseTexture(latestTexture.current), []);
@@ -87,7 +74,7 @@ export default function Waterfall({ height }: WaterfallProps) {
         </Canvas>
       )}
       <AppText variant="axis" tone="quiet" isCompact style={styles.age}>
-        {HISTORY_SECONDS} s ago
+        {WATERFALL_SECONDS} s ago
       </AppText>
     </View>
   );

@@ -6,6 +6,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { SILENT_FRAME } from '@services/tuning/TuningService';
 import { formatSigned } from '@utils/Text';
 import { TONES, type Tone } from '@utils/Theme';
 
@@ -20,7 +21,6 @@ import { useSpectrumFrames } from './useSpectrumFrames';
 const SEGMENT_LEVELS_DBFS = [
   -74, -67, -60, -53, -46, -39, -32, -25, -18, -11, -4,
 ];
-const SILENCE_DBFS = -100;
 const WARNINGS = { tooQuiet: 'Too quiet', good: null, tooLoud: 'Too loud' };
 
 interface SegmentProps {
@@ -49,7 +49,7 @@ function LevelReadout() {
 export default function LevelMeter() {
   const { tuning } = useServices();
   const warning = useStoreValue(tuning, state => WARNINGS[state.levelStatus]);
-  const levelDbfs = useSharedValue(SILENCE_DBFS);
+  const levelDbfs = useSharedValue(SILENT_FRAME.levelDbfs);
   useSpectrumFrames(frame =>
     levelDbfs.set(withTiming(frame.levelDbfs, FRAME_TRANSITION)),
   );

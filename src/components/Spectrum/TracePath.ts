@@ -12,7 +12,7 @@ export function createTracePath(heights: number[], size: Size): string {
   const step = (width + 2 * overhang) / (heights.length - 1);
   const points = heights.map(
     (pointHeight, index) =>
-      `${Math.round(index * step - overhang)} ${Math.round(height * (1 - pointHeight))}`,
+      `${Math.round(index * step - overhang)} ${Math.round(height * (1 - Math.max(pointHeight, 0)))}`,
   );
   const bottom = height + overhang;
   return `M${-overhang} ${bottom}L${points.join(' ')}V${bottom}Z`;

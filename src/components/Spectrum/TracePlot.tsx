@@ -13,6 +13,7 @@ import Svg, {
 } from 'react-native-svg';
 
 import type { Size } from '@picture/Rotation';
+import { SILENT_FRAME } from '@services/tuning/TuningService';
 import { TRACE_MIN_HZ } from '@spectrum/TraceFormat';
 import { BLACK_HZ, WHITE_HZ } from '@utils/FaxFormat';
 import { COLORS, TONES } from '@utils/Theme';
@@ -21,7 +22,7 @@ import { layout } from '../Layout';
 import DecibelGrid from './DecibelGrid';
 import { getAxisPosition } from './FrequencyAxis';
 import { createTracePath, PATH_UNITS_PER_POINT } from './TracePath';
-import { FLAT_TRACE, useAnimatedTrace } from './useAnimatedTrace';
+import { useAnimatedTrace } from './useAnimatedTrace';
 import { useSpectrumFrames } from './useSpectrumFrames';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -30,8 +31,8 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 const PEAK_DECAY_PER_FRAME = 0.01;
 
 function PeakHoldPath({ size }: { size: Size }) {
-  const heldHeights = useRef(FLAT_TRACE.heights);
-  const shownHeights = useSharedValue(FLAT_TRACE.heights);
+  const heldHeights = useRef(SILENT_FRAME.trace.heights);
+  const shownHeights = useSharedValue(SILENT_FRAME.trace.heights);
   useSpectrumFrames(({ trace }) => {
     heldHeights.current = heldHeights.current.map((height, index) =>
       Math.max(height - PEAK_DECAY_PER_FRAME, trace.heights[index]),

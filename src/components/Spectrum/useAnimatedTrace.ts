@@ -7,15 +7,10 @@ import {
 import { scheduleOnUI } from 'react-native-worklets';
 
 import type { ScaledTrace } from '@services/tuning/TraceScale';
-import { FRAME_RATE_HZ, TRACE_POINT_COUNT } from '@spectrum/TraceFormat';
+import { SILENT_FRAME } from '@services/tuning/TuningService';
+import { FRAME_RATE_HZ } from '@spectrum/TraceFormat';
 
 import { useSpectrumFrames } from './useSpectrumFrames';
-
-export const FLAT_TRACE: ScaledTrace = {
-  heights: new Array<number>(TRACE_POINT_COUNT).fill(0),
-  floorDb: -90,
-  spanDb: 60,
-};
 
 /** Longer than a frame, so that motion continues when the next frame is late. */
 export const FRAME_TRANSITION = {
@@ -37,7 +32,10 @@ function mixTraces(from: ScaledTrace, to: ScaledTrace, progress: number) {
 
 /** Returns the live trace, interpolated between frames on the UI thread. */
 export function useAnimatedTrace() {
-  const transition = useSharedValue({ from: FLAT_TRACE, to: FLAT_TRACE });
+  const transition = useSharedValue({
+    from: SILENT_FRAME.trace,
+    to: SILENT_FRAME.trace,
+  });
   const progress = useSharedValue(1);
   const trace = useDerivedValue(() =>
     mixTraces(transition.get().from, transition.get().to, progress.get()),

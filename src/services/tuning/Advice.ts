@@ -51,12 +51,13 @@ export function getAdvice(signal: SignalKind, offsetHz: number | null): Advice {
     return { tone: 'accent', description, headline, chipLabel: headline };
   }
   // On USB, audio that is too high means that the dial is too low.
-  const [pitch, direction] = offsetHz > 0 ? ['high', 'up'] : ['low', 'down'];
+  const [pitch, direction, arrow] =
+    offsetHz > 0 ? ['high', 'up', '↑'] : ['low', 'down', '↓'];
   return {
     tone: 'caution',
     description: `${description} · ${errorHz} Hz ${pitch}`,
     headline: `Turn the dial ${direction} ${errorHz} Hz`,
-    chipLabel: `Dial ${direction} ${errorHz} Hz`,
+    chipLabel: `Dial ${arrow} ${errorHz} Hz`,
   };
 }
 
@@ -72,7 +73,7 @@ export function describeChartQuality(snrDb: number): string {
 }
 
 const IMPAIRMENT_NAMES: Record<Impairment, string> = {
-  mistuning: 'tuning',
+  mistuning: 'mistuning',
   echo: 'cabin echo',
   whistle: 'a whistle',
   static: 'static',
@@ -82,5 +83,5 @@ const IMPAIRMENT_NAMES: Record<Impairment, string> = {
 
 export function describeCorrections(impairments: Impairment[]): string {
   const names = impairments.map(impairment => IMPAIRMENT_NAMES[impairment]);
-  return names.length > 0 ? `Correcting ${names.join(', ')}` : '';
+  return names.length > 0 ? `Correcting for ${names.join(', ')}` : '';
 }

@@ -2,7 +2,7 @@
 const MIN_SPAN_DB = 40;
 /** The widest range shown, so that a very clean signal keeps its detail. */
 const MAX_SPAN_DB = 70;
-const HEADROOM_DB = 3;
+const HEADROOM_DB = 6;
 const FLOOR_MARGIN_DB = 14;
 /** Smaller changes of the signal leave the scale alone, which prevents pumping. */
 const DEAD_BAND_DB = 5;
@@ -30,11 +30,10 @@ export class TraceScale {
   scaleTrace(traceDb: Float32Array): ScaledTrace {
     const { floorDb, ceilingDb } = this.updateRange(traceDb);
     const spanDb = ceilingDb - floorDb;
-    const heights: number[] = [];
-    for (let index = 0; index < traceDb.length; index++) {
-      const height = (traceDb[index] - floorDb) / spanDb;
-      heights.push(height > 0 ? height : 0);
-    }
+    const heights = Array.from(
+      traceDb,
+      levelDb => (levelDb - floorDb) / spanDb,
+    );
     return { heights, floorDb, spanDb };
   }
 
@@ -55,7 +54,7 @@ export class TraceScale {
     const nextFloorDb = followTarget(previous.floorDb, floorDb);
     // The ceiling rises at once, as a clipped peak would hide the frequency.
     const nextCeilingDb =
-      peakDb > previous.ceilingDb
+      peakDb + HEADROOM_DB / 2 > previous.ceilingDb
         ? ceilingDb
         : followTarget(previous.ceilingDb, ceilingDb);
     this.range = { floorDb: nextFloorDb, ceilingDb: nextCeilingDb };

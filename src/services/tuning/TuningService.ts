@@ -1,11 +1,17 @@
 import type { SpectrumFrame } from '@appTypes/Spectrum';
+import { createGrayImage } from '@picture/GrayImage';
+import { FRAME_RATE_HZ, TRACE_POINT_COUNT } from '@spectrum/TraceFormat';
 import { Emitter } from '@utils/Emitter';
+import { MAX_GRAY_LEVEL } from '@utils/FaxFormat';
+import { clamp } from '@utils/Numbers';
 
 import { Store } from '../Store';
 import { TraceScale, type ScaledTrace } from './TraceScale';
 
 /** An offset this small shifts gray levels by 3%, and the decoder removes it. */
 export const ON_FREQUENCY_HZ = 20;
+
+export const WATERFALL_SECONDS = 20;
 
 const OFFSET_STEP_HZ = 10;
 /** A readout moves once the value is this many steps away, so it cannot flicker. */
@@ -19,9 +25,22 @@ export interface TuningState extends Pick<
   levelDbfs: number | null;
 }
 
-export interface DisplayFrame extends SpectrumFrame {
+export interface DisplayFrame extends Pick<
+  SpectrumFrame,
+  'offsetHz' | 'levelDbfs'
+> {
   trace: ScaledTrace;
 }
+
+export const SILENT_FRAME: DisplayFrame = {
+  offsetHz: null,
+  levelDbfs: -100,
+  trace: {
+    heights: new Array<number>(TRACE_POINT_COUNT).fill(0),
+    floorDb: -90,
+    spanDb: 60,
+  },
+};
 
 const NO_SIGNAL: TuningState = {
   peakHz: null,
@@ -48,6 +67,11 @@ function quantizeReadout(
 /** Steady readouts for text. Animations subscribe to `frames` instead. */
 export class TuningService extends Store<TuningState> {
   readonly frames = new Emitter<DisplayFrame>();
+  /** The recent traces as rows of brightness, newest first. */
+  readonly waterfall = createGrayImage(
+    TRACE_POINT_COUNT,
+    WATERFALL_SECONDS * FRAME_RATE_HZ,
+  );
   private traceScale = new TraceScale();
 
   constructor(spectrumFrames: Emitter<SpectrumFrame>) {
@@ -55,13 +79,22 @@ export class TuningService extends Store<TuningState> {
     spectrumFrames.subscribe(frame => {
       this.updateReadouts(frame);
       const trace = this.traceScale.scaleTrace(frame.traceDb);
+      this.addWaterfallRow(trace);
       this.frames.emit({ ...frame, trace });
     });
   }
 
   clearReadouts(): void {
     this.traceScale = new TraceScale();
+    this.waterfall.pixels.fill(0);
+    this.frames.emit(SILENT_FRAME);
     this.setState(NO_SIGNAL);
+  }
+
+  private addWaterfallRow({ heights }: ScaledTrace): void {
+    const { pixels, width } = this.waterfall;
+    pixels.set(pixels.slice(0, -width), width);
+    pixels.set(heights.map(height => clamp(height, 0, 1) * MAX_GRAY_LEVEL));
   }
 
   private updateReadouts(frame: SpectrumFrame): void {
