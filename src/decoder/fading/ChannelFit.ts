@@ -5,6 +5,7 @@ import {
   addScaledPair,
   applyObservation,
   computeExplainedPower,
+  computeOtherFraction,
   reverseGains,
   type GainEstimate,
   type PathPair,
@@ -20,6 +21,7 @@ export interface FitContext {
   frame: TaperedFrame;
   receivedPower: number;
   noisePower: number;
+  delaySampleCount: number;
   delayResponse: BasebandBlock;
   prior: GainEstimate;
 }
@@ -56,7 +58,8 @@ export function fitGains({
 function refineGains(context: FitContext, gains: PathPair): Fit {
   const { frame, delayResponse, noisePower } = context;
   equalizeFrame(frame, { gains, delayResponse, noisePower }, frame.source);
-  setSource(frame, frame.source);
+  const meanDelay = computeOtherFraction(gains) * context.delaySampleCount;
+  setSource(frame, frame.source, Math.round(meanDelay));
   return fitGains(context);
 }
 

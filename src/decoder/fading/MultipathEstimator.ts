@@ -34,21 +34,25 @@ const MIN_POWER_FRACTION = 0.0015;
 const DELAY_RESTART_RATIO = 1.2;
 const DELAY_CAPTURE_SAMPLE_COUNT = 2;
 
-/**
- * A fit that cannot tell which path arrives first would move lines sideways.
- * Noise and cabin echo give a mean margin near 0.03, two sky paths 0.15 or more.
- */
-const ENGAGE_MARGIN = 0.07;
-const RELEASE_MARGIN = 0.03;
+/** Of the margin that engages the stage. */
+const RELEASE_MARGIN_FRACTION = 0.35;
 /** A time constant of 14 s bridges blank lines, which show no margin. */
 const EVIDENCE_GAIN = 0.005;
+/** Noise alone rarely gives one frame this margin. */
+const DECISIVE_MARGIN = 0.3;
+/** After 3 s without such a frame the second path may be gone. */
+const DECISION_TIMEOUT_FRAME_COUNT = 42;
 
+/** `engageMargin` is the least mean of `PathTracker.fitMargin` that is trusted. */
 export function createMultipathEstimator(
   frame: TaperedFrame,
+  engageMargin: number,
 ): MultipathEstimator {
+  const releaseMargin = RELEASE_MARGIN_FRACTION * engageMargin;
   const profile = createDelayProfile();
   let tracker: PathTracker | null = null;
   let frameIndex = 0;
+  let decisiveFrameIndex = 0;
   let meanMargin = 0;
   /** Positive when the other path has been the stronger one. */
   let otherPathLead = 0;
@@ -81,7 +85,7 @@ export function createMultipathEstimator(
     otherPathLead +=
       EVIDENCE_GAIN * (computeOtherFraction(gains) - 0.5 - otherPathLead);
     const wasEngaged = isEngaged;
-    isEngaged = meanMargin > (wasEngaged ? RELEASE_MARGIN : ENGAGE_MARGIN);
+    isEngaged = meanMargin > (wasEngaged ? releaseMargin : engageMargin);
     // The stronger path has set the picture's timing so far, and keeps it.
     if (isEngaged && !wasEngaged && otherPathLead > 0) {
       swapReferencePath(activeTracker);
@@ -96,13 +100,13 @@ export function createMultipathEstimator(
       (tracker !== null ||
         measureEnvelope(samples).dispersion > MIN_DISPERSION);
     const isTrackerDue =
-      meanMargin > RELEASE_MARGIN ||
+      meanMargin > releaseMargin ||
       frameIndex % TRIAL_INTERVAL_FRAME_COUNT < TRIAL_FRAME_COUNT;
     if (isProfileDue || (isTrackerDue && tracker !== null)) {
       setReceived(frame, samples);
     }
     if (isProfileDue) {
-      setSource(frame, samples);
+      setSource(frame, samples, 0);
       profile.addFrame(frame);
       searchForPath();
     }
@@ -111,7 +115,13 @@ export function createMultipathEstimator(
     }
     trackPaths(tracker, frame);
     updateEngagement(tracker);
-    if (!isEngaged) {
+    if (Math.abs(tracker.fitMargin) > DECISIVE_MARGIN) {
+      decisiveFrameIndex = frameIndex;
+    }
+    if (
+      !isEngaged ||
+      frameIndex - decisiveFrameIndex > DECISION_TIMEOUT_FRAME_COUNT
+    ) {
       return null;
     }
     return {

@@ -115,6 +115,7 @@ export function trackPaths(tracker: PathTracker, frame: TaperedFrame): void {
     frame,
     receivedPower,
     noisePower: tracker.noisePower,
+    delaySampleCount: tracker.delaySampleCount,
     delayResponse: computeDelayResponse(tracker.delaySampleCount),
     prior: tracker.fit,
   };

@@ -62,10 +62,14 @@ export function measureReceivedPower({
   return binScale * energy + MIN_POWER;
 }
 
-/** Limits the input, which may be `source` itself, to unit magnitude. */
+/**
+ * Limits the input, which may be `source` itself, to unit magnitude. Its taper
+ * is early by `advanceSampleCount`, the delay that the channel will add.
+ */
 export function setSource(
   { taper, transform, source: { real, imaginary } }: TaperedFrame,
   { real: inputReal, imaginary: inputImaginary }: BasebandBlock,
+  advanceSampleCount: number,
 ): void {
   const { sqrt } = Math;
   const sampleCount = taper.length;
@@ -73,7 +77,8 @@ export function setSource(
     const sampleReal = inputReal[index];
     const sampleImaginary = inputImaginary[index];
     const power = sampleReal * sampleReal + sampleImaginary * sampleImaginary;
-    const weight = power > 0 ? taper[index] / sqrt(power) : 0;
+    const taperIndex = (index + advanceSampleCount) & (sampleCount - 1);
+    const weight = power > 0 ? taper[taperIndex] / sqrt(power) : 0;
     real[index] = weight * sampleReal;
     imaginary[index] = weight * sampleImaginary;
   }

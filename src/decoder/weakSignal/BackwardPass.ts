@@ -64,14 +64,14 @@ export function runBackwardPass(
 
       const edgeToWhite = whiteAfter[plus1];
       const edgeToBlack = blackAfter[plus3];
+      const whiteSlipBack = whiteAfter[minus1];
+      const blackSlipAhead = blackAfter[plus5];
       const whiteToWhite =
-        stayWhite * whiteAfter[phase] +
-        slip * (whiteAfter[minus1] + edgeToWhite);
+        stayWhite * whiteAfter[phase] + slip * (whiteSlipBack + edgeToWhite);
       const whiteToFalling = slowFall * after.falling[plus1];
       const whiteToBlack = fastFall * blackAfter[plus2];
       const blackToBlack =
-        stayBlack * blackAfter[plus4] +
-        slip * (edgeToBlack + blackAfter[plus5]);
+        stayBlack * blackAfter[plus4] + slip * (edgeToBlack + blackSlipAhead);
       const blackToRising = slowRise * after.rising[plus3];
       const blackToWhite = fastRise * whiteAfter[plus2];
 
@@ -85,6 +85,11 @@ export function runBackwardPass(
       const weight4 = black * blackToBlack;
       posteriorSum += weight0 + weight1 + weight2 + weight3 + weight4;
       binSum += weight1 + 2 * weight2 + 3 * weight3 + 4 * weight4;
+      // Slips count as ink, or they would absorb a faint line.
+      binSum +=
+        slip *
+        (white * (edgeToWhite - whiteSlipBack) +
+          black * (blackSlipAhead - edgeToBlack));
 
       const likelihood = scale * likelihoods[cell - phaseCount];
       const fromWhite =

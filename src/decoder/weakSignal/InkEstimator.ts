@@ -81,8 +81,11 @@ function fillEdgePriors(
   inkAbove: Float32Array,
 ): void {
   for (let index = 0; index < fallProbabilities.length; index++) {
-    const ink =
-      (inkAbove[index] + 2 * inkAbove[index + 1] + inkAbove[index + 2]) / 4;
+    const ink = clamp(
+      (inkAbove[index] + 2 * inkAbove[index + 1] + inkAbove[index + 2]) / 4,
+      0,
+      1,
+    );
     fallProbabilities[index] =
       FALL_UNDER_PAPER + (FALL_UNDER_INK - FALL_UNDER_PAPER) * ink;
     riseProbabilities[index] =

@@ -15,7 +15,7 @@ export interface LineChartEvidence {
 const SEGMENTS_PER_LINE = Math.ceil(LINE_WIDTH_PIXELS / SEGMENT_SAMPLE_COUNT);
 /** More lines than the gray edge of a horizontal rule can span. */
 const EVIDENCE_LINE_COUNT = 3;
-/** Of a line's steady segments. Small print gives under 0.1, clouds over 0.9. */
+/** Of a line's steady segments. Small print gives about 0.03, clouds over 0.9. */
 const MAX_GRAY_FRACTION = 0.15;
 const ENGAGE_TWO_LEVEL_COUNT = 12;
 const RELEASE_TWO_LEVEL_COUNT = 3;

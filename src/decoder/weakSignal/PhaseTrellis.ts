@@ -34,7 +34,7 @@ export const BINS_PER_BLACK_SAMPLE = 4;
 /** Edges do not align with the samples, so most span two of them. */
 export const SLOW_EDGE_FRACTION = 0.6;
 /** An edge may turn back halfway, which keeps lines thinner than a pixel. */
-export const REVERSAL_PROBABILITY = 0.05;
+export const REVERSAL_PROBABILITY = 0.15;
 /** A slip of one bin either way follows fading and small frequency errors. */
 export const SLIP_PROBABILITY = 0.02;
 
