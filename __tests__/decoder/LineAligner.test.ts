@@ -93,6 +93,18 @@ describe('slant', () => {
     expect(slants).toEqual([100, 0]);
   });
 
+  test('is not mistaken for small jumps in slow fading', () => {
+    const fading: GetShift = lineIndex =>
+      Math.sin(lineIndex / 3) + Math.sin(lineIndex / 11);
+    const picture = displacePicture(
+      longChart.slice(0, 480),
+      combineShifts(createSlant(35), fading),
+    );
+    expect(alignPicture(picture, true).pop()).toEqual([
+      { firstLine: 0, offsetPixels: 0, slantPerKLines: expect.closeTo(63, -1) },
+    ]);
+  });
+
   test('is found from meridians where there is no margin', () => {
     expect(
       getResidualPixels(

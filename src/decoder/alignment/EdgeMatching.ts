@@ -102,3 +102,12 @@ export function getCorrelationGain(pair: EdgePair, shiftPixels: number) {
     correlateEdges(pair.upper, pair.lower)
   );
 }
+
+/** Returns the score-weighted mean residual; 0 without matches. */
+export function getMeanResidual(matches: EdgeMatch[]): number {
+  const weightedSum = matches.reduce(
+    (sum, match) => sum + match.score * match.residualPixels,
+    0,
+  );
+  return weightedSum / (sumScores(matches) + Number.EPSILON);
+}

@@ -1,11 +1,10 @@
 'worklet';
 
-import { computeSum } from '@utils/Statistics';
-
 import {
   areSeparateStrokes,
   correlateEdges,
   getCorrelationGain,
+  getMeanResidual,
   matchPair,
   sumScores,
   type EdgeMatch,
@@ -34,29 +33,27 @@ const ADJACENT_PROFILE_LINE_COUNT = 4;
  * How far the sum of the profiles' and the lines' correlation (0 to 2) must
  * exceed that at zero shift (`gain`) and at every other shift (`prominence`).
  * Meridians are periodic, so even a perfect match has little prominence.
+ * `spread` rejects one stroke that ends where another begins.
  */
 const ACCEPTANCE_THRESHOLDS = [
-  { gain: 0.45, prominence: 0.2 },
-  { gain: 0.8, prominence: 0.12 },
+  { gain: 0.45, prominence: 0.2, spread: 0.25 },
+  { gain: 0.8, prominence: 0.12, spread: 0.15 },
 ];
 /** The gain at which the lines alone confirm a shift. */
 const MIN_CONFIRMING_GAIN = 0.2;
 
 /** Slant and fading move a profile by less than this. */
 export const MAX_DRIFT_PIXELS = 12;
-/** One stroke that ends where another begins is not a jump. */
-const MIN_OTHER_STROKES_SCORE_FRACTION = 0.15;
 
-function hasSeparateStrokes(matches: EdgeMatch[]): boolean {
-  const strongest = matches.reduce((best, match) =>
-    match.score > best.score ? match : best,
+/** Returns the fraction of the score that lies outside the strongest stroke. */
+function getSpread(matches: EdgeMatch[]): number {
+  const [strongest] = [...matches].sort(
+    (first, second) => second.score - first.score,
   );
   const others = matches.filter(match =>
     areSeparateStrokes(match.column, strongest.column),
   );
-  return (
-    sumScores(others) >= MIN_OTHER_STROKES_SCORE_FRACTION * sumScores(matches)
-  );
+  return sumScores(others) / (sumScores(matches) + Number.EPSILON);
 }
 
 /** Refines `shiftPixels`, and assigns the broken line to the side it resembles. */
@@ -76,13 +73,9 @@ function measureJump(
     ADJACENT_PROFILE_LINE_COUNT,
   );
   const matches = [...profileMatches, ...matchPair(adjacent, shiftPixels)];
-  const residualSum = computeSum(
-    matches.map(match => match.score * match.residualPixels),
-  );
   return {
     firstLine: isDisplaced ? lineIndex : lineIndex + 1,
-    shiftPixels:
-      shiftPixels + residualSum / (sumScores(matches) + Number.EPSILON),
+    shiftPixels: shiftPixels + getMeanResidual(matches),
   };
 }
 
@@ -119,13 +112,15 @@ export function verifyJump(
     Math.abs(shiftPixels) > MAX_DRIFT_PIXELS
       ? doLinesConfirm || (lineGain >= 0 && isShiftSustained(candidate))
       : doLinesConfirm && isShiftConsistent(candidate);
-  const isJump =
-    ACCEPTANCE_THRESHOLDS.some(
-      min => gain >= min.gain && prominence >= min.prominence,
-    ) &&
-    isConfirmed &&
-    hasSeparateStrokes([...profileMatches, ...matchPair(lines, shiftPixels)]);
-  return isJump
+  const spread = getSpread([
+    ...profileMatches,
+    ...matchPair(lines, shiftPixels),
+  ]);
+  const isDistinct = ACCEPTANCE_THRESHOLDS.some(
+    min =>
+      gain >= min.gain && prominence >= min.prominence && spread >= min.spread,
+  );
+  return isConfirmed && isDistinct
     ? measureJump(history, lineIndex, shiftPixels, profileMatches)
     : null;
 }

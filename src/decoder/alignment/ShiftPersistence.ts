@@ -1,6 +1,14 @@
 'worklet';
 
-import { correlateEdges, getCorrelationGain, shiftEdges } from './EdgeMatching';
+import { computeMedian, computeRobustSigma } from '@utils/Statistics';
+
+import {
+  correlateEdges,
+  getCorrelationGain,
+  getMeanResidual,
+  matchEdges,
+  shiftEdges,
+} from './EdgeMatching';
 import type { Edges } from './Edges';
 import { getLineEdges, getProfileEdges, type LineHistory } from './LineHistory';
 
@@ -18,6 +26,8 @@ const MIN_SUSTAINED_LINE_COUNT = 12;
 const MIN_SUSTAINED_CORRELATION_GAIN = 0.2;
 /** The most evidence against a shift, as a fraction of the evidence for it. */
 const MAX_CONTRADICTION_RATIO = 0.05;
+/** A small shift must be this many times the scatter of the lines around it. */
+const MIN_SHIFT_TO_JITTER_RATIO = 16;
 
 /** Tests whether the shift outlasts a row of labels spaced like the meridians. */
 export function isShiftSustained({
@@ -35,7 +45,23 @@ export function isShiftSustained({
   return gain >= MIN_SUSTAINED_CORRELATION_GAIN;
 }
 
-/** Tests whether the lines shift once, and not to and fro as they do in fading. */
+/** Returns the scatter in pixels of the lines from `firstLine` on about their mean. */
+function measureJitter(history: LineHistory, firstLine: number): number {
+  const profile = getProfileEdges(
+    history,
+    firstLine,
+    firstLine + TRANSIENT_LINE_COUNT,
+  );
+  const offsets = Array.from({ length: TRANSIENT_LINE_COUNT }, (_, index) =>
+    getMeanResidual(
+      matchEdges(profile, getLineEdges(history, firstLine + index)),
+    ),
+  );
+  const median = computeMedian(offsets);
+  return computeRobustSigma(offsets.map(offset => offset - median));
+}
+
+/** Tests whether the lines shift in one step, unlike in fading or slant. */
 export function isShiftConsistent({
   history,
   lineIndex,
@@ -60,5 +86,12 @@ export function isShiftConsistent({
     support += Math.max(0, evidence);
     contradiction += Math.max(0, -evidence);
   }
-  return contradiction <= MAX_CONTRADICTION_RATIO * support;
+  const jitter = Math.max(
+    measureJitter(history, firstLine),
+    measureJitter(history, lineIndex),
+  );
+  return (
+    contradiction <= MAX_CONTRADICTION_RATIO * support &&
+    Math.abs(shiftPixels) >= MIN_SHIFT_TO_JITTER_RATIO * jitter
+  );
 }

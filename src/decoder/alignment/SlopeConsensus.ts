@@ -18,7 +18,7 @@ const MIN_SUPPORT_ROW_COUNT = 15;
 /** Edges are parallel if they diverge by less than this over their span. */
 const MAX_DIVERGENCE_PIXELS = 1;
 /** Noise or fading alone does not make an edge diverge by this much. */
-const MIN_CONFLICT_DIVERGENCE_PIXELS = 2.5;
+const MIN_CONFLICT_DIVERGENCE_PIXELS = 4;
 /** A slope with this fraction of the best support makes the best ambiguous. */
 const AMBIGUOUS_SUPPORT_RATIO = 0.7;
 /** Vertical edges with this fraction of the best support overrule the best. */
@@ -36,8 +36,10 @@ function sumWeights(edges: StraightEdge[]): number {
   return computeSum(edges.map(getWeight));
 }
 
+/** Returns the pixels by which `edge` leaves `slope`, beyond its own uncertainty. */
 function getDivergence(edge: StraightEdge, slope: number): number {
-  return Math.abs(edge.slope - slope) * edge.spanLines;
+  const difference = Math.abs(edge.slope - slope) - edge.slopeStandardError;
+  return difference * edge.spanLines;
 }
 
 function selectParallel(edges: StraightEdge[], slope: number): StraightEdge[] {
@@ -107,7 +109,10 @@ export function findSlopeConsensus(
     edge =>
       getDivergence(edge, estimate.slope) > MIN_CONFLICT_DIVERGENCE_PIXELS,
   );
-  const vertical = selectParallel(conflicting, 0);
+  // No allowance for uncertainty here: a wavy isobar must not pass as vertical.
+  const vertical = conflicting.filter(
+    edge => Math.abs(edge.slope) * edge.spanLines <= MAX_DIVERGENCE_PIXELS,
+  );
   if (getSupport(vertical) >= VERTICAL_SUPPORT_RATIO * support) {
     return averageSlopes(vertical);
   }

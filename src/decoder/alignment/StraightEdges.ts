@@ -27,7 +27,7 @@ const MIN_SPAN_FRACTION = 0.75;
 /** No isobar is straight for this long, so it suffices on a longer page. */
 export const SUFFICIENT_SPAN_LINES = 300;
 /** A row this far from the fitted line counts half. */
-const HALF_SCORE_RESIDUAL_PIXELS = 0.8;
+const HALF_SCORE_RESIDUAL_PIXELS = 1;
 
 function getPointSpan(points: Point[]): number {
   return points[points.length - 1].x - points[0].x;
