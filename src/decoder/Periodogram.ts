@@ -13,7 +13,7 @@ import { createBasebandBlock, type BasebandBlock } from './Baseband';
 export type Periodogram = (
   block: BasebandBlock,
   startIndex: number,
-) => number[];
+) => Float32Array;
 
 /** `taper` weights the samples, which are zero-padded to `binCount`. */
 export function createPeriodogram(
@@ -41,7 +41,7 @@ export function createPeriodogram(
     imaginary.fill(0, sampleCount);
     transform(real, imaginary);
     const scale = 1 / (binCount * energy);
-    const powers = new Array<number>(binCount);
+    const powers = new Float32Array(binCount);
     for (let bin = 0; bin < binCount; bin++) {
       powers[bin] =
         scale * (real[bin] * real[bin] + imaginary[bin] * imaginary[bin]);
@@ -55,9 +55,10 @@ export function getBinHz(bin: number, binCount: number): number {
 }
 
 /** Refines the local maximum at `bin` by parabolic interpolation in decibels. */
-export function findPeakHz(powers: number[], bin: number): number {
+export function findPeakHz(powers: Float32Array, bin: number): number {
   const lowerDb = convertPowerToDb(powers[bin - 1]);
   const upperDb = convertPowerToDb(powers[bin + 1]);
   const curvature = 2 * convertPowerToDb(powers[bin]) - lowerDb - upperDb;
-  return getBinHz(bin + (upperDb - lowerDb) / (2 * curvature), powers.length);
+  const offsetBins = curvature > 0 ? (upperDb - lowerDb) / (2 * curvature) : 0;
+  return getBinHz(bin + offsetBins, powers.length);
 }

@@ -1,5 +1,6 @@
 'worklet';
 
+import { WINDOW_BANDWIDTH_BINS } from '@spectrum/ShortTimeFourier';
 import { DEVIATION_HZ } from '@utils/FaxFormat';
 import { appendToHistory } from '@utils/Series';
 
@@ -26,15 +27,13 @@ const DOMINANT_POWER_FRACTION = 0.4;
 const FAX_TONE_TOLERANCE_HZ = 70;
 /** A dominant carrier is a whistle only beside this much black and white. */
 const MIN_FAX_TONE_POWER_FRACTION = 0.05;
-/** The Hann window's equivalent noise bandwidth. */
-const PEAK_WIDTH_BINS = 1.5;
 
 function isFaxTone(frequencyHz: number, offsetHz: number): boolean {
   const distanceHz = Math.abs(frequencyHz - offsetHz) - DEVIATION_HZ;
   return Math.abs(distanceHz) < FAX_TONE_TOLERANCE_HZ;
 }
 
-function measureFaxTonePower(powers: number[], offsetHz: number): number {
+function measureFaxTonePower(powers: Float32Array, offsetHz: number): number {
   return powers.reduce(
     (sum, power, bin) =>
       isFaxTone(getBinHz(bin, powers.length), offsetHz) ? sum + power : sum,
@@ -43,7 +42,7 @@ function measureFaxTonePower(powers: number[], offsetHz: number): number {
 }
 
 /** Returns the bins of the local maxima above `minPower`, strongest first. */
-function listPeakBins(powers: number[], minPower: number): number[] {
+function listPeakBins(powers: Float32Array, minPower: number): number[] {
   const bins: number[] = [];
   for (let bin = 1; bin < powers.length - 1; bin++) {
     const power = powers[bin];
@@ -64,15 +63,15 @@ export function createCarrierSearch(): CarrierSearch {
     (_weight, index) => Math.sin((Math.PI * index) / BLOCK_SAMPLE_COUNT) ** 2,
   );
   const computePeriodogram = createPeriodogram(hannWindow, BLOCK_SAMPLE_COUNT);
-  const frames: number[][] = [];
+  const frames: Float32Array[] = [];
 
-  function isCandidate(powers: number[], bin: number, offsetHz: number) {
+  function isCandidate(powers: Float32Array, bin: number, offsetHz: number) {
     const binPowers = frames.map(frame => frame[bin]);
     const maxPower = Math.max(...binPowers);
     return (
       Math.min(...binPowers) > MIN_STEADINESS * maxPower &&
       !isFaxTone(findPeakHz(powers, bin), offsetHz) &&
-      (PEAK_WIDTH_BINS * maxPower < DOMINANT_POWER_FRACTION ||
+      (WINDOW_BANDWIDTH_BINS * maxPower < DOMINANT_POWER_FRACTION ||
         measureFaxTonePower(powers, offsetHz) > MIN_FAX_TONE_POWER_FRACTION)
     );
   }
@@ -85,7 +84,7 @@ export function createCarrierSearch(): CarrierSearch {
     }
     const peakBin = listPeakBins(
       powers,
-      MIN_POWER_FRACTION / PEAK_WIDTH_BINS,
+      MIN_POWER_FRACTION / WINDOW_BANDWIDTH_BINS,
     ).find(bin => isCandidate(powers, bin, offsetHz));
     return peakBin === undefined ? null : findPeakHz(powers, peakBin);
   };

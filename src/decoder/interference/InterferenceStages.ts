@@ -5,7 +5,7 @@ import { createRumbleFilter } from './RumbleFilter';
 import { createStaticBlanker } from './StaticBlanker';
 import { createWhistleCanceller } from './WhistleCanceller';
 
-/** The blanker is first because a crash would unlock the carrier trackers. */
+/** The blanker is first: it needs the band that the rumble filter removes. */
 export function createInterferenceStages(): BasebandStage[] {
   return [
     createStaticBlanker(),

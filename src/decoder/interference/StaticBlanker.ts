@@ -1,6 +1,6 @@
 'worklet';
 
-import { appendToHistory, getQuantile } from '@utils/Series';
+import { appendToHistory, getMedian, getQuantile } from '@utils/Series';
 
 import {
   BLOCK_SAMPLE_COUNT,
@@ -67,7 +67,7 @@ export function createStaticBlanker(): BasebandStage {
     const referencePower = getQuantile(meanPowers, REFERENCE_QUANTILE);
     // The current floor counts at once, unless a crash fills the window.
     const noiseFloor = Math.max(
-      getQuantile(noiseFloors, 0.5),
+      getMedian(noiseFloors),
       Math.min(noiseFloors[noiseFloors.length - 1], referencePower / 2),
     );
     const startOutOfBand = START_FLOOR_RATIO * noiseFloor;

@@ -25,6 +25,7 @@ interface Whistle {
   status: 'candidate' | 'confirmed' | 'rejected';
   /** Per block: the envelope's power variance after subtraction over before. */
   varianceRatios: number[];
+  /** The same for the dispersion, which rises if only noise remains. */
   dispersionRatios: number[];
 }
 

@@ -15,8 +15,8 @@ export interface LineChartEvidence {
 const SEGMENTS_PER_LINE = Math.ceil(LINE_WIDTH_PIXELS / SEGMENT_SAMPLE_COUNT);
 /** More lines than the gray edge of a horizontal rule can span. */
 const EVIDENCE_LINE_COUNT = 3;
-/** Of a line's steady segments. Small print gives about 0.03, clouds over 0.9. */
-const MAX_GRAY_FRACTION = 0.15;
+/** Of a line's steady segments. Small print gives under 0.03, clouds over 0.9. */
+const MAX_GRAY_FRACTION = 0.1;
 const ENGAGE_TWO_LEVEL_COUNT = 12;
 const RELEASE_TWO_LEVEL_COUNT = 3;
 const PEAK_HISTORY_LENGTH = 31;
@@ -34,7 +34,10 @@ function countTwoLevel(kinds: Segment['kind'][]): number {
 }
 
 function isGrayLine(kinds: Segment['kind'][]): boolean {
-  const grayCount = kinds.filter(kind => kind === 'gray').length;
+  // A lone gray segment is often just the phase step of a line, in noise.
+  const grayCount = kinds.filter(
+    (kind, index) => kind === 'gray' && kinds[index - 1] === 'gray',
+  ).length;
   return grayCount > MAX_GRAY_FRACTION * (grayCount + countTwoLevel(kinds));
 }
 

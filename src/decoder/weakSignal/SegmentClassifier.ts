@@ -1,5 +1,6 @@
 'worklet';
 
+import { findStrongestBin } from '@spectrum/PowerSpectrum';
 import { DEVIATION_HZ } from '@utils/FaxFormat';
 
 import type { BasebandBlock } from '../Baseband';
@@ -23,23 +24,14 @@ export type SegmentClassifier = (
 
 const BIN_COUNT = 2 * SEGMENT_SAMPLE_COUNT;
 /** About 560 Hz each side of the center: every gray level, and no rumble. */
-const SEARCH_RADIUS_BINS = 10;
+const START_BIN = BIN_COUNT / 2 - 10;
+const END_BIN = BIN_COUNT / 2 + 11;
 /** A steady tone holds at least this much of the signal's power... */
 const MIN_SIGNAL_COHERENCE = 0.7;
 /** ...and more of the total power than noise alone is likely to give. */
 const MIN_TOTAL_COHERENCE = 0.27;
 /** Covers a station's shift error and the residual mistuning. */
 const LEVEL_TOLERANCE_HZ = 70;
-
-function findPeakBin(powers: number[]): number {
-  let peakBin = BIN_COUNT / 2 - SEARCH_RADIUS_BINS;
-  for (let bin = peakBin; bin <= BIN_COUNT / 2 + SEARCH_RADIUS_BINS; bin++) {
-    if (powers[bin] > powers[peakBin]) {
-      peakBin = bin;
-    }
-  }
-  return peakBin;
-}
 
 function classifyTone(peakHz: number): Segment['kind'] {
   if (Math.abs(Math.abs(peakHz) - DEVIATION_HZ) > LEVEL_TOLERANCE_HZ) {
@@ -64,7 +56,7 @@ export function createSegmentClassifier(): SegmentClassifier {
       index += SEGMENT_SAMPLE_COUNT
     ) {
       const powers = computePeriodogram(block, index);
-      const peakBin = findPeakBin(powers);
+      const peakBin = findStrongestBin(powers, START_BIN, END_BIN);
       const coherence = (powers[peakBin] * BIN_COUNT) / SEGMENT_SAMPLE_COUNT;
       const peakHz = findPeakHz(powers, peakBin);
       const kind = coherence > minCoherence ? classifyTone(peakHz) : 'mixed';
