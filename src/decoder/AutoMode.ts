@@ -32,10 +32,14 @@ import { prepareToneInput } from './sync/ToneMeter';
 
 const START_TONE_SECONDS = { low: 5, normal: 3, high: 2 };
 const STOP_TONE_SECONDS = 3;
-/** The Phasing state lasts 30 lines at most, with or without a pulse. */
-const PHASING_STATE_SAMPLE_COUNT = 30 * LINE_WIDTH_PIXELS;
+/** With the stages' delays, Receiving shows within 30 lines of phasing. */
+const LOCKED_PHASING_SAMPLE_COUNT = 26 * LINE_WIDTH_PIXELS;
+/** Without a pulse in this time, the picture is received unaligned. */
+const PULSE_TIMEOUT_SAMPLE_COUNT = 30 * LINE_WIDTH_PIXELS;
 /** By then the picture would have begun, had the station been there. */
 const START_TIMEOUT_SAMPLE_COUNT = 45 * PIXEL_RATE_HZ;
+/** Trailing noise of this length is left out of a chart that is stopped. */
+const MAX_FADE_SAMPLE_COUNT = 30 * PIXEL_RATE_HZ;
 /** Much longer than a fade. */
 const SIGNAL_LOST_SAMPLE_COUNT = 120 * PIXEL_RATE_HZ;
 
@@ -85,6 +89,7 @@ export function startAutoMode(environment: ModeEnvironment): ModeController {
     startPicture({
       clock: { startPosition, samplesPerLine },
       isFromPhasing: false,
+      isRateTrusted: false,
     });
   }
 
@@ -126,7 +131,7 @@ export function startAutoMode(environment: ModeEnvironment): ModeController {
       context.offsetHz,
       carrier.getLastPositionBefore(position),
     );
-    if (estimate?.isTrusted) {
+    if (estimate?.isRateTrusted) {
       samplesPerLine = estimate.clock.samplesPerLine;
       emitEvent({
         type: 'clockMeasured',
@@ -134,7 +139,7 @@ export function startAutoMode(environment: ModeEnvironment): ModeController {
       });
     }
     if (estimate) {
-      startPicture({ clock: estimate.clock, isFromPhasing: true });
+      startPicture({ ...estimate, isFromPhasing: true });
     }
   }
 
@@ -147,11 +152,11 @@ export function startAutoMode(environment: ModeEnvironment): ModeController {
     if (absentSampleCount >= START_TIMEOUT_SAMPLE_COUNT) {
       startSearch('listening');
     } else if (
-      phasingSampleCount >= PHASING_STATE_SAMPLE_COUNT &&
-      trackPhasing
+      trackPhasing &&
+      phasingSampleCount >= LOCKED_PHASING_SAMPLE_COUNT
     ) {
       startChart(false);
-    } else if (phasingSampleCount >= PHASING_STATE_SAMPLE_COUNT) {
+    } else if (phasingSampleCount >= PULSE_TIMEOUT_SAMPLE_COUNT) {
       startUnphasedPicture(position - phasingSampleCount);
     }
   }
@@ -188,6 +193,18 @@ export function startAutoMode(environment: ModeEnvironment): ModeController {
     }
   }
 
+  function stopReception(endReason: EndReason, endPosition: number): void {
+    const lastCarrierPosition = carrier.getLastPositionBefore(endPosition);
+    const hasStationGone =
+      endPosition - lastCarrierPosition >= MAX_FADE_SAMPLE_COUNT;
+    endChart(endReason, hasStationGone ? lastCarrierPosition : endPosition);
+  }
+
   startSearch('listening');
-  return { processBlock, joinPicture, stopReception: endChart };
+  return {
+    processBlock,
+    isTrackingPhasing: () => trackPhasing !== null,
+    joinPicture,
+    stopReception,
+  };
 }

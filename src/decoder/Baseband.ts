@@ -14,6 +14,7 @@ export interface BasebandBlock {
 
 /** What the decoder and the spectrum analyzer currently know of the signal. */
 export interface SignalContext {
+  /** Stays `phasing` up to the picture; the user is shown Receiving earlier. */
   state: DecoderState;
   signal: SignalKind;
   snrDb: number | null;

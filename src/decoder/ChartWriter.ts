@@ -18,6 +18,7 @@ export interface ChartTiming {
   /** Line 0 is the first line of the chart. */
   clock: LineClock;
   isFromPhasing: boolean;
+  isRateTrusted: boolean;
 }
 
 /** Emits the lines and the end of one chart. */
@@ -34,7 +35,7 @@ export function createChartWriter(
   timing: ChartTiming,
   emitEvent: EmitEvent,
 ): ChartWriter {
-  const aligner = createLineAligner(timing.isFromPhasing);
+  const aligner = createLineAligner(timing.isFromPhasing, timing.isRateTrusted);
   const clock = { ...timing.clock };
   let lineCount = 0;
 

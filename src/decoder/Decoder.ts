@@ -83,7 +83,7 @@ export function startDecoder({
 
   function processFrame({ signal, snrDb, offsetHz }: SpectrumFrame): void {
     if (offsetHz !== null) {
-      tuningTracker.addEstimate(offsetHz);
+      tuningTracker.addEstimate(offsetHz, signal);
     }
     context.signal = signal;
     context.snrDb = snrDb;
@@ -93,7 +93,12 @@ export function startDecoder({
   function processBlock(block: BasebandBlock): void {
     if (context.state !== 'idle') {
       inputSampleCount += BLOCK_SAMPLE_COUNT;
-      controller.processBlock(demodulator.processBlock(block, context));
+      const state = controller.isTrackingPhasing?.()
+        ? 'phasing'
+        : context.state;
+      controller.processBlock(
+        demodulator.processBlock(block, { ...context, state }),
+      );
       reportImpairments();
     }
   }

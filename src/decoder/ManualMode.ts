@@ -12,7 +12,11 @@ export function startManualMode({
 }: ModeEnvironment): ModeController {
   const writer = createChartWriter(
     histories.pictureBrightness,
-    { clock: { startPosition: 0, samplesPerLine }, isFromPhasing: false },
+    {
+      clock: { startPosition: 0, samplesPerLine },
+      isFromPhasing: false,
+      isRateTrusted: false,
+    },
     emitEvent,
   );
   setState('receiving');

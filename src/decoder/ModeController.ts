@@ -21,6 +21,7 @@ export interface ModeEnvironment {
 export interface ModeController {
   /** Called with the discriminator's input, after the histories have grown. */
   processBlock(block: BasebandBlock): void;
+  isTrackingPhasing?(): boolean;
   joinPicture?(): void;
   /** Ends the current chart, if there is one, at `endPosition`. */
   stopReception(endReason: EndReason, endPosition: number): void;

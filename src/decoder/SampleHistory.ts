@@ -1,7 +1,9 @@
 'worklet';
 
-/** 72 lines: more than the phasing logic ever looks back. A power of two. */
-const CAPACITY_SAMPLE_COUNT = 131072;
+import type { BasebandBlock } from './Baseband';
+
+/** 144 lines: more than the phasing logic ever looks back. A power of two. */
+const CAPACITY_SAMPLE_COUNT = 262144;
 
 /**
  * A ring buffer addressed by position: baseband samples since the decoder
@@ -41,5 +43,16 @@ export function createSampleHistory(delaySampleCount: number): SampleHistory {
       samples.set(ring.subarray(0, sampleCount - head.length), head.length);
       return samples;
     },
+  };
+}
+
+export function readBaseband(
+  { real, imaginary }: BasebandHistory,
+  startPosition: number,
+  sampleCount: number,
+): BasebandBlock {
+  return {
+    real: real.readSamples(startPosition, sampleCount),
+    imaginary: imaginary.readSamples(startPosition, sampleCount),
   };
 }

@@ -1,11 +1,14 @@
 'worklet';
 
+import type { SignalKind } from '@appTypes/Spectrum';
 import { clamp } from '@utils/Numbers';
 import { appendToHistory } from '@utils/Series';
 import { computeMedian } from '@utils/Statistics';
 
 /** Beyond this, the receiver's own filter cuts off the white tone. */
 const MAX_OFFSET_HZ = 500;
+/** In a picture, a larger offset is more likely gray that is taken for paper. */
+const MAX_PICTURE_OFFSET_HZ = 350;
 /** Two seconds of spectrum frames: the median ignores one second of outliers. */
 const MEDIAN_ESTIMATE_COUNT = 21;
 const MIN_ESTIMATE_COUNT = 3;
@@ -15,7 +18,7 @@ const RETUNE_ERROR_HZ = 25;
 const MIN_SMOOTHING_GAIN = 0.02;
 
 export interface TuningTracker {
-  addEstimate(estimateHz: number): void;
+  addEstimate(estimateHz: number, signal: SignalKind): void;
   getOffsetHz(): number;
 }
 
@@ -28,7 +31,10 @@ export function createTuningTracker(): TuningTracker {
   let offsetHz = 0;
   let averagedCount = 0;
 
-  function addEstimate(estimateHz: number): void {
+  function addEstimate(estimateHz: number, signal: SignalKind): void {
+    if (signal === 'picture' && Math.abs(estimateHz) > MAX_PICTURE_OFFSET_HZ) {
+      return;
+    }
     appendToHistory(estimatesHz, estimateHz, MEDIAN_ESTIMATE_COUNT);
     if (estimatesHz.length < MIN_ESTIMATE_COUNT) {
       return;

@@ -35,7 +35,10 @@ export function createSteadyTone(
   return { durationSeconds, getBrightness: () => brightness };
 }
 
-function createSquareWave(rateHz: number, durationSeconds: number): Segment {
+export function createSquareWave(
+  rateHz: number,
+  durationSeconds: number,
+): Segment {
   return {
     durationSeconds,
     getBrightness: seconds => ((seconds * rateHz) % 1 < 0.5 ? 1 : 0),

@@ -29,6 +29,8 @@ const FADE_ROUGHNESS_DIFFERENCE = 0.12;
 export type Mismatch =
   /** Its gray level rules phasing out. */
   | 'picture'
+  /** It shares marks with the line before it. */
+  | 'detailed'
   /** It has no detail, and a fade has hit one or both of its tones. */
   | 'faded'
   /** Either a picture that resembles phasing, or phasing that is disturbed. */
@@ -106,7 +108,7 @@ export function createPhasingLineClassifier(
       previousLine &&
       hasPictureDetail(line, previousLine, pulse ?? reference)
     ) {
-      return { kind: 'ambiguous' };
+      return { kind: 'detailed' };
     }
     if (pulse && matchesReference(pulse)) {
       return { kind: 'phasing', pulse };

@@ -29,10 +29,10 @@ export interface LockCriteria {
   maxRelativeWidthError: number;
 }
 
-/** After a start tone, phasing is expected and may be short. */
+/** After a start tone, phasing is expected: it may be short or widened by echo. */
 export const ANNOUNCED_LOCK: LockCriteria = {
   minLineCount: 5,
-  maxRelativeWidthError: 0.3,
+  maxRelativeWidthError: 0.75,
 };
 /** Without one, it must outlast a chart's frame and differ from its margin. */
 export const UNANNOUNCED_LOCK: LockCriteria = {

@@ -1,18 +1,21 @@
 'worklet';
 
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
-import { wrapSigned, wrapUnsigned } from '@utils/Numbers';
-import { computeSum } from '@utils/Statistics';
+import { wrapSigned } from '@utils/Numbers';
+import { computeMedian } from '@utils/Statistics';
 
 import type { SignalHistories } from '../Demodulator';
 import { getLinePosition, isLineAvailable, sampleLine } from '../LineClock';
 import {
   type ClockEstimate,
+  EDGE_LINE_COUNT,
   estimateClock,
   type LineTiming,
 } from './ClockEstimator';
-import { measureCoherentPosition } from './CoherentTiming';
+import { createCoherentTimer } from './CoherentTiming';
+import { getEchoDelay, mayHaveEcho } from './EchoDelay';
 import { createLineProfile } from './LineProfile';
+import { findPictureStart, hasPhasingEnded } from './PhasingEnd';
 import {
   createPhasingLineClassifier,
   type Mismatch,
@@ -20,19 +23,12 @@ import {
 import { getTolerancePixels, type PhasingPulse } from './PhasingPulse';
 import { MAX_DRIFT_PIXELS_PER_LINE, type PhasingLock } from './PhasingSearch';
 
-/**
- * Phasing has ended after this many consecutive lines of one kind, or a
- * proportional mix. The lines are then read again as picture, so none is lost.
- */
-const END_LINE_COUNTS: Record<Mismatch, number> = {
-  picture: 2,
-  ambiguous: 16,
-  faded: 60,
-};
 /** A pulse that has moved is followed once this many lines agree on it. */
 const JUMP_LINE_COUNT = 3;
 /** The share of a pulse's position error by which the next line is moved. */
 const TRACKING_GAIN = 0.4;
+/** The histories still hold this many phasing lines when its end is certain. */
+const TIMED_LINE_COUNT = 80;
 
 /**
  * Reads the lines that have become available. Once phasing has ended, returns
@@ -43,50 +39,30 @@ export type PhasingTracker = (
   lastCarrierPosition: number,
 ) => ClockEstimate | null;
 
-/** Finds the split that best puts the faded lines before all the others. */
-function countLeadingFadedLines(mismatches: Mismatch[]): number {
-  const scores = [0];
-  mismatches.forEach((kind, index) => {
-    scores.push(scores[index] + (kind === 'faded' ? 1 : -1));
-  });
-  return scores.indexOf(Math.max(...scores));
-}
-
 export function createPhasingTracker(
   { baseband, plainBrightness }: SignalHistories,
   lock: PhasingLock,
 ): PhasingTracker {
+  const { pattern } = lock.pulses[0];
   const classifyLine = createPhasingLineClassifier(lock.pulses);
   const clock = { ...lock.clock };
   const runs: LineTiming[][] = [[]];
   let jumpedLines: { edgeColumn: number; timing: LineTiming }[] = [];
-  let lineIndex = 0;
-  let phasingLineCount = 0;
-  /** One entry for each line since the last phasing line. */
   let mismatches: Mismatch[] = [];
-
-  function measureTiming(pulse: PhasingPulse, offsetHz: number): LineTiming {
-    const { pattern, widthPixels } = pulse;
-    const edgePosition = getLinePosition(clock, lineIndex) + pulse.edgeColumn;
-    const startColumn = -pattern.edgeFraction * widthPixels;
-    const start =
-      edgePosition + wrapUnsigned(startColumn, clock.samplesPerLine);
-    const end = edgePosition + startColumn + widthPixels;
-    const [rise, fall] = pattern.polarity > 0 ? [start, end] : [end, start];
-    return {
-      lineIndex,
-      widthPixels,
-      position: edgePosition + clock.samplesPerLine / 2,
-      coherentPosition: measureCoherentPosition(baseband, rise, fall, offsetHz),
-    };
-  }
+  let lineIndex = 0;
 
   /** Returns false while the pulse is away from the edge and not yet confirmed. */
-  function followPulse(pulse: PhasingPulse, offsetHz: number): boolean {
-    const { edgeColumn } = pulse;
-    const timing = measureTiming(pulse, offsetHz);
+  function followPulse(pulse: PhasingPulse): boolean {
+    const { edgeColumn, widthPixels } = pulse;
+    const position = getLinePosition(clock, lineIndex + 0.5) + edgeColumn;
+    const timing = {
+      lineIndex,
+      position,
+      widthPixels,
+      echoDelay: getEchoDelay(pattern, widthPixels),
+    };
     const tolerance = getTolerancePixels(pulse);
-    const maxDrift = MAX_DRIFT_PIXELS_PER_LINE * (lineIndex - phasingLineCount);
+    const maxDrift = MAX_DRIFT_PIXELS_PER_LINE * mismatches.length;
     if (Math.abs(edgeColumn) <= tolerance + maxDrift) {
       runs[runs.length - 1].push(timing);
       clock.startPosition += TRACKING_GAIN * edgeColumn;
@@ -106,42 +82,64 @@ export function createPhasingTracker(
     return true;
   }
 
-  function processLine(offsetHz: number, lastCarrierPosition: number): void {
+  function processLine(lastCarrierPosition: number): void {
     const pixels = sampleLine(plainBrightness, clock, lineIndex);
     const hasCarrier =
       lastCarrierPosition >= getLinePosition(clock, lineIndex + 0.5);
     const verdict = classifyLine(createLineProfile(pixels), hasCarrier);
-    if (verdict.kind === 'phasing' && followPulse(verdict.pulse, offsetHz)) {
-      phasingLineCount = lineIndex + 1;
+    if (verdict.kind !== 'phasing') {
+      mismatches.push(verdict.kind);
+    } else if (followPulse(verdict.pulse)) {
       jumpedLines = [];
       mismatches = [];
     } else {
-      mismatches.push(verdict.kind === 'phasing' ? 'ambiguous' : verdict.kind);
+      mismatches.push('ambiguous');
     }
     lineIndex++;
   }
 
-  function estimatePictureClock(): ClockEstimate {
-    const measuredRuns = runs.filter(run => run.length > 0);
-    const estimate =
-      measuredRuns.length > 0
-        ? estimateClock(measuredRuns, clock.samplesPerLine)
-        : { clock, isTrusted: false };
+  function measureEdgeDelay(run: LineTiming[]): number {
+    const latest = run.slice(-EDGE_LINE_COUNT);
+    const hasEcho =
+      latest.length > 0 &&
+      mayHaveEcho(
+        baseband,
+        getLinePosition(clock, latest[latest.length - 1].lineIndex),
+      );
+    return hasEcho
+      ? getEchoDelay(
+          pattern,
+          computeMedian(latest.map(timing => timing.widthPixels)),
+        )
+      : 0;
+  }
 
-    const startPosition = getLinePosition(
-      estimate.clock,
-      phasingLineCount + countLeadingFadedLines(mismatches),
-    );
+  function estimatePictureClock(offsetHz: number): ClockEstimate {
+    const phasingLineCount = lineIndex - mismatches.length;
+    const timedRuns = runs
+      .map(run =>
+        run.filter(
+          timing => timing.lineIndex >= phasingLineCount - TIMED_LINE_COUNT,
+        ),
+      )
+      .filter(run => run.length > 0);
+    const timeLine = createCoherentTimer(baseband, pattern, offsetHz);
+    const estimate =
+      timedRuns.length > 0
+        ? estimateClock(timedRuns, clock.samplesPerLine, timeLine)
+        : { clock, isRateTrusted: false };
+    const startPosition =
+      getLinePosition(
+        estimate.clock,
+        phasingLineCount + findPictureStart(mismatches),
+      ) - measureEdgeDelay(runs[runs.length - 1]);
     return { ...estimate, clock: { ...estimate.clock, startPosition } };
   }
 
   return (offsetHz, lastCarrierPosition) => {
     while (isLineAvailable(plainBrightness, clock, lineIndex)) {
-      processLine(offsetHz, lastCarrierPosition);
+      processLine(lastCarrierPosition);
     }
-    const endEvidence = computeSum(
-      mismatches.map(kind => 1 / END_LINE_COUNTS[kind]),
-    );
-    return endEvidence >= 1 ? estimatePictureClock() : null;
+    return hasPhasingEnded(mismatches) ? estimatePictureClock(offsetHz) : null;
   };
 }

@@ -20,6 +20,8 @@ export interface SlopeFit {
 
 const MIN_DEGREES_OF_FREEDOM = 3;
 const OUTLIER_SIGMAS = 3.5;
+/** Residuals that alternate, as a transmitter's rounding does, largely cancel. */
+const MIN_RESIDUAL_CORRELATION = -0.6;
 /** Keeps the error finite when the residuals are one smooth curve. */
 const MAX_RESIDUAL_CORRELATION = 0.97;
 
@@ -45,7 +47,7 @@ function fitLeastSquares(groups: Point[][]): SlopeFit {
   const correlation = clamp(
     computeDotProduct(residuals.slice(1), residuals) /
       (residualSquareSum + Number.EPSILON),
-    0,
+    MIN_RESIDUAL_CORRELATION,
     MAX_RESIDUAL_CORRELATION,
   );
   const variance =

@@ -1,7 +1,7 @@
 'worklet';
 
 import { PIXEL_RATE_HZ } from '@utils/FaxFormat';
-import { computeMean } from '@utils/Statistics';
+import { computeDotProduct, computeMean } from '@utils/Statistics';
 
 import { BLOCK_SAMPLE_COUNT } from '../Baseband';
 
@@ -16,6 +16,7 @@ const MAX_DEVIATION = 0.75;
 export interface ToneInput {
   startPosition: number;
   deviations: Float32Array;
+  mean: number;
   variance: number;
 }
 
@@ -24,6 +25,8 @@ export interface ToneReading {
   strength: number;
   /** The share of the block's variance that the tone accounts for. */
   purity: number;
+  /** The correlation at a lag of one period; near 0 for a harmonic of mains buzz. */
+  periodicity: number;
   /** In cycles; constant from block to block for a tone exactly on frequency. */
   phase: number;
   /** The strength of each cell of the block, in phase with the whole block. */
@@ -48,9 +51,9 @@ export function prepareToneInput(
     sum += deviation;
     squareSum += deviation * deviation;
   }
-  const variance =
-    squareSum / BLOCK_SAMPLE_COUNT - (sum / BLOCK_SAMPLE_COUNT) ** 2;
-  return { startPosition, deviations, variance };
+  const mean = sum / BLOCK_SAMPLE_COUNT;
+  const variance = squareSum / BLOCK_SAMPLE_COUNT - mean ** 2;
+  return { startPosition, deviations, mean, variance };
 }
 
 /** Returns a block of `wave` with no mean in any cell, so that gray level cannot leak in. */
@@ -72,13 +75,24 @@ function createReferenceWave(
   });
 }
 
+function measureCorrelation(
+  { deviations, mean, variance }: ToneInput,
+  lag: number,
+): number {
+  const later = deviations.subarray(lag);
+  return (
+    (computeDotProduct(later, deviations) / later.length - mean ** 2) / variance
+  );
+}
+
 export function createToneMeter(
   toneHz: number,
 ): (input: ToneInput) => ToneReading {
   const cosines = createReferenceWave(Math.cos, toneHz);
   const sines = createReferenceWave(Math.sin, toneHz);
 
-  return ({ startPosition, deviations, variance }) => {
+  return input => {
+    const { startPosition, deviations, variance } = input;
     const cellReals: number[] = [];
     const cellImaginaries: number[] = [];
     for (
@@ -110,6 +124,10 @@ export function createToneMeter(
     return {
       strength,
       purity: (strength * SQUARE_WAVE_FUNDAMENTAL) ** 2 / 2 / variance,
+      periodicity: measureCorrelation(
+        input,
+        Math.round(PIXEL_RATE_HZ / toneHz),
+      ),
       phase: angle / (2 * Math.PI) - (toneHz * startPosition) / PIXEL_RATE_HZ,
       cellStrengths,
     };

@@ -12,6 +12,8 @@ export const BLOCK_SECONDS = BLOCK_SAMPLE_COUNT / PIXEL_RATE_HZ;
 const MIN_STRENGTH = 0.08;
 /** Noise exceeds this in a few percent of blocks; a tone at 0 dB SNR reads 0.2. */
 const MIN_PURITY = 0.04;
+/** A tone's periodicity is at least its purity, less the error of one block. */
+const MIN_PERIODICITY = 0.02;
 /** A run survives a fade of this length. */
 const MAX_GAP_SECONDS = 1.2;
 /** More than the strength of text, so that text seldom keeps a run going. */
@@ -24,7 +26,7 @@ const COLUMN_BIN_COUNT = Math.floor(LINE_WIDTH_PIXELS / TONE_CELL_SAMPLE_COUNT);
 export interface ToneRun {
   startPosition: number;
   blockCount: number;
-  /** Blocks without the tone at the end of the run. */
+  /** Blocks since the last two in a row with the tone; one alone may be noise. */
   gapBlockCount: number;
   /** The strengths of the blocks with the tone, less a penalty for the others. */
   score: number;
@@ -35,8 +37,16 @@ export interface ToneRun {
   columnCellCounts: Float64Array;
 }
 
-export function holdsTone({ strength, purity }: ToneReading): boolean {
-  return strength >= MIN_STRENGTH && purity >= MIN_PURITY;
+export function holdsTone({
+  strength,
+  purity,
+  periodicity,
+}: ToneReading): boolean {
+  return (
+    strength >= MIN_STRENGTH &&
+    purity >= MIN_PURITY &&
+    periodicity >= MIN_PERIODICITY
+  );
 }
 
 export function createToneRun(startPosition: number): ToneRun {
@@ -64,18 +74,18 @@ function addColumnStrengths(run: ToneRun, reading: ToneReading): void {
 }
 
 export function extendToneRun(run: ToneRun, reading: ToneReading): void {
+  run.gapBlockCount++;
   if (holdsTone(reading)) {
     if (run.lastPhase !== null) {
       const errorHz =
         wrapSigned(reading.phase - run.lastPhase, 1) / BLOCK_SECONDS;
       appendToHistory(run.frequencyErrorsHz, errorHz, FREQUENCY_ERROR_COUNT);
+      run.gapBlockCount = 0;
     }
     run.score += reading.strength;
-    run.gapBlockCount = 0;
     run.lastPhase = reading.phase;
   } else {
     run.score -= GAP_BLOCK_PENALTY;
-    run.gapBlockCount++;
     run.lastPhase = null;
   }
   addColumnStrengths(run, reading);
