@@ -20,7 +20,6 @@ async function startSource() {
 afterEach(() => {
   resetAudioHardware();
   jest.restoreAllMocks();
-  jest.useRealTimers();
 });
 
 test('requests mono buffers of 100 ms', async () => {
@@ -113,7 +112,6 @@ test('ignores a loss of audio focus on Android', async () => {
 });
 
 test('reports samples that arrive at the wrong rate', async () => {
-  jest.useFakeTimers();
   const { onError } = await startSource();
 
   for (let second = 0; second < 15; second++) {

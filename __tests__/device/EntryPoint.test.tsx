@@ -28,7 +28,8 @@ jest.mock('react-native-worklets', () => ({
 const BUFFER_LENGTH = 4800;
 const BUFFER_DURATION_MS = 100;
 
-jest.useFakeTimers();
+// The adapter measures the sample rate, so time must advance with the audio only.
+jest.useFakeTimers({ advanceTimers: false });
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
 

@@ -3,8 +3,6 @@ import { createSampleRateCheck } from '@device/SampleRateCheck';
 const BUFFER_LENGTH = 4800;
 const BUFFER_COUNT = 600;
 
-jest.useFakeTimers();
-
 function acceptsAllBuffers(getArrivalMs: (bufferNumber: number) => number) {
   jest.setSystemTime(0);
   const isRateCorrect = createSampleRateCheck(48000);
