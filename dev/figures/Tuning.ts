@@ -29,14 +29,16 @@ const INPUT_RATE_HZ = 48000;
 const SETTLING_SECONDS = 3;
 const DIAL_TURN_SECONDS = 3.3;
 const OFFSET_TOLERANCE_HZ = 10;
-const FAX_SEGMENTS = [
+const PREAMBLE_SEGMENTS = [
   createStartTone(5),
   createPhasing(10, 'whitePulse'),
   createPhasing(10, 'blackPulse'),
   createPhasing(10, 'halfAndHalf'),
-  createPictureSegment(drawLineChart(10, 1)),
-  createPictureSegment(drawLineChart(10, 2)),
 ];
+const CHART_SEGMENTS = [1, 2].map(seed =>
+  createPictureSegment(drawLineChart(10, seed)),
+);
+const FAX_SEGMENTS = [...PREAMBLE_SEGMENTS, ...CHART_SEGMENTS];
 
 interface Conditions extends Partial<Channel> {
   passband?: { minHz: number; maxHz: number };
@@ -138,10 +140,18 @@ for (const offsetHz of [-400, -170, 0, 90, 400]) {
     { offsetHz },
     measureError,
   );
+  const wideShift = { offsetHz, deviationHz: 425 };
   measureFigure(
-    'Offset error, ±425 Hz shift (Hz)',
-    { offsetHz, deviationHz: 425 },
+    '±425 Hz shift, tone and phasing (Hz)',
+    wideShift,
     measureError,
+    PREAMBLE_SEGMENTS,
+  );
+  measureFigure(
+    '±425 Hz shift, chart alone (Hz)',
+    wideShift,
+    measureError,
+    CHART_SEGMENTS,
   );
   measureFigure('Time to ±10 Hz (s)', { offsetHz }, frames =>
     measureLockSeconds(frames, offsetHz),
@@ -164,9 +174,12 @@ for (const [offsetHz, finalOffsetHz] of [
 
 for (const offsetHz of [-700, -550, 550, 700]) {
   measureFigure(
-    'Offset error to ±700 Hz, 10 dB (Hz)',
+    'Frames without the direction, to ±700 Hz',
     { offsetHz },
-    measureSettledError('offsetHz', offsetHz),
+    frames =>
+      selectFramesFrom(frames, SETTLING_SECONDS).filter(
+        frame => (frame.offsetHz ?? 0) * offsetHz <= 0,
+      ).length,
   );
 }
 

@@ -22,6 +22,8 @@ const NEGLIGIBLE_POWER_FRACTION = 0.002;
 const MIN_COST_MARGIN = 2.5;
 /** A worse fit means a channel so uneven that the margin cannot be trusted. */
 const MAX_COST = 4;
+/** From here on, the start tone's second upper sideband is outside the passband. */
+const MIN_HIGH_CARRIER_HZ = 2200;
 /** A fade can favor a sideband; the dial rarely moves by exactly one spacing. */
 const EXPECTED_CARRIER_BONUS = 5;
 
@@ -123,7 +125,13 @@ export function findCombCarrier(
   const [best, secondBest] = candidates.sort(
     (first, second) => first.cost - second.cost,
   );
-  return best.cost <= MAX_COST && secondBest.cost - best.cost >= MIN_COST_MARGIN
-    ? best.frequencyHz
-    : null;
+  if (best.cost > MAX_COST) {
+    return null;
+  }
+  if (secondBest.cost - best.cost >= MIN_COST_MARGIN) {
+    return best.frequencyHz;
+  }
+  // The filter hides the upper sidebands of a high carrier, but not the direction.
+  const lowerHz = Math.min(best.frequencyHz, secondBest.frequencyHz);
+  return lowerHz >= MIN_HIGH_CARRIER_HZ ? lowerHz : null;
 }

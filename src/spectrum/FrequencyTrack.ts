@@ -21,7 +21,7 @@ const TRACK_BIN_HZ = PIXEL_RATE_HZ / WINDOW_SIZE;
 /** Frequencies this close are one level: twice a point's scatter at 0 dB SNR. */
 export const LEVEL_TOLERANCE_HZ = 12;
 /** Clipping gives a thin line the same weight as a full edge or a static crash. */
-const MAX_DETAIL_HZ = 80;
+const MAX_DETAIL_HZ = 50;
 /** A high-pass of about 15 Hz: slow changes would correlate by chance. */
 const BASELINE_GAIN = 0.5;
 

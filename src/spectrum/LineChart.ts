@@ -11,13 +11,15 @@ import type { LineProfile } from './LineProfile';
 /** Even a line of dense text has this much paper in its margins. */
 const MIN_PAPER_POINT_COUNT = 5;
 /** More than the points that engine rumble disturbs when a phasing pulse fades. */
-const MIN_DETAIL_POINT_COUNT = 9;
+const MIN_DETAIL_POINT_COUNT = 6;
 /** Small print averages to gray, but comes with strokes that reach black. */
 const GRAY_SCORE_PER_BLACK_POINT = 5;
 /** Noise gives one black point by chance, but rarely two. */
 const CONCLUSIVE_BLACK_POINT_COUNT = 2;
-/** Three standard deviations of the ratio for noise alone. */
-const MIN_EDGE_RESIDUAL_RATIO = 1.2;
+/** One black pixel lowers a point's centroid by about this much. */
+const MIN_EDGE_DETAIL_HZ = 20;
+/** Noise that lowers the centroid raises the residual too, but by less. */
+const MIN_EDGE_RESIDUAL_RATIO = 1.5;
 /** A quarter of what one black pixel adds, per hertz and relative to the carrier. */
 const MIN_EDGE_SIDEBAND_DENSITY = 3e-6;
 /** The last two lines must match, which those of a tone after a picture do not. */
@@ -30,32 +32,38 @@ export function isFreeOfGray({
   return grayScore < GRAY_SCORE_PER_BLACK_POINT * (shiftedDownCount + 1);
 }
 
-function isDarkDetailOnPaper(profile: LineProfile): boolean {
+function isDetailOnPaper(profile: LineProfile): boolean {
   return (
     profile.steadyModeCount >= MIN_PAPER_POINT_COUNT &&
     profile.steadyModeCount <= POINTS_PER_LINE - MIN_DETAIL_POINT_COUNT &&
-    profile.shiftedUpCount <= profile.shiftedDownCount &&
-    profile.detailBiasHz < 0
+    profile.shiftedUpCount <= profile.shiftedDownCount
   );
 }
 
 /** Thin black lines move the track no more than soft grays do, but add sidebands. */
 function hasSharpEdges(track: TrackPoint[]): boolean {
-  const steady = { pointCount: 0, residualSum: 0 };
-  const unsteady = { pointCount: 0, residualSum: 0 };
+  const edges = { pointCount: 0, residualSum: 0 };
+  const paper = { pointCount: 0, residualSum: 0 };
   let powerSum = 0;
-  track.forEach(({ isSteady, residualDensity, power }) => {
-    const totals = isSteady ? steady : unsteady;
+  track.forEach(({ detailHz, residualDensity, power }) => {
+    const totals = detailHz <= -MIN_EDGE_DETAIL_HZ ? edges : paper;
     totals.pointCount++;
     totals.residualSum += residualDensity;
     powerSum += power;
   });
-  const noiseDensity = steady.residualSum / steady.pointCount;
-  const edgeDensity = unsteady.residualSum / unsteady.pointCount;
+  const noiseDensity = paper.residualSum / paper.pointCount;
+  const minSidebandDensity =
+    (MIN_EDGE_SIDEBAND_DENSITY * powerSum) / track.length;
   return (
-    edgeDensity >=
-    MIN_EDGE_RESIDUAL_RATIO * noiseDensity +
-      (MIN_EDGE_SIDEBAND_DENSITY * powerSum) / track.length
+    edges.residualSum / edges.pointCount >=
+    MIN_EDGE_RESIDUAL_RATIO * noiseDensity + minSidebandDensity
+  );
+}
+
+function hasBlackInk(track: TrackPoint[], profile: LineProfile): boolean {
+  return (
+    profile.shiftedDownCount >= CONCLUSIVE_BLACK_POINT_COUNT ||
+    (profile.detailBiasHz < 0 && hasSharpEdges(track))
   );
 }
 
@@ -65,10 +73,9 @@ export function isLineChart(
   profile: LineProfile,
 ): boolean {
   return (
-    isDarkDetailOnPaper(profile) &&
+    isDetailOnPaper(profile) &&
     isFreeOfGray(profile) &&
-    (profile.shiftedDownCount >= CONCLUSIVE_BLACK_POINT_COUNT ||
-      hasSharpEdges(track)) &&
+    hasBlackInk(track, profile) &&
     measureLineCorrelation(getLastLines(track, 2)) >= MIN_LATEST_CORRELATION
   );
 }

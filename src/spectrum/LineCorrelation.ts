@@ -3,7 +3,7 @@
 import { POINTS_PER_LINE, type TrackPoint } from './FrequencyTrack';
 
 /** Detail much weaker than this, such as hum on a tone, scores little. */
-const DETAIL_FLOOR_HZ = 8;
+const DETAIL_FLOOR_HZ = 4;
 /** Periods of up to 0.36 s cover the characters and idle patterns of teleprinters. */
 const MIN_SHORT_LAG = 2;
 const MAX_SHORT_LAG = 48;

@@ -23,7 +23,7 @@ const MIN_KEYED_CORRELATION = 11.5;
 const MIN_KEYED_DISTANCE_HZ = 150;
 const MIN_KEYED_FRACTION = 0.12;
 /** A black margin; even an idling teleprinter has twice as many shifted points. */
-const MAX_GRID_BLACK_POINT_COUNT = 4;
+const MAX_GRID_INK_SCORE = 4;
 /** Half-and-half phasing, less the points that noise and echo disturb. */
 const MIN_BACKGROUND_POINT_COUNT = 16;
 
@@ -97,7 +97,7 @@ function isPicture(
   }
   // Evenly spaced meridians have a short period too.
   const mayBeGrid =
-    profile.shiftedDownCount <= MAX_GRID_BLACK_POINT_COUNT &&
+    profile.shiftedDownCount + profile.grayScore <= MAX_GRID_INK_SCORE &&
     isLineChart(track, profile);
   return mayBeGrid || !hasShortPeriod(track);
 }
@@ -113,11 +113,11 @@ export function analyzeLineStructure(
   if (background && hasPhasingPattern(track, profile.modeHz)) {
     return { kind: 'phasing', modeColor: background, profile };
   }
-  if (isPicture(track, profile, previousSignal)) {
-    const modeColor = isLineChart(track, profile) ? 'white' : null;
-    return { kind: 'picture', modeColor, profile };
+  const kind = isPicture(track, profile, previousSignal) ? 'picture' : null;
+  if (kind && isLineChart(track, profile)) {
+    return { kind, modeColor: 'white', profile };
   }
   // A large turn of the dial breaks the phasing pattern for two lines.
   const isPhasingLine = previousSignal === 'phasing' && isFreeOfGray(profile);
-  return { kind: null, modeColor: isPhasingLine ? background : null, profile };
+  return { kind, modeColor: isPhasingLine ? background : null, profile };
 }

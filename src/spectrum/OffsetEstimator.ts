@@ -13,8 +13,9 @@ import { findCombCarrier } from './CombCarrier';
 import {
   getLastLines,
   LEVEL_TOLERANCE_HZ,
-  POINTS_PER_LINE,
+  type TrackPoint,
 } from './FrequencyTrack';
+import { isFaxShift } from './LineProfile';
 import { createShiftEstimator } from './ShiftEstimator';
 import type { SignalEvidence } from './SignalEvidence';
 
@@ -38,6 +39,9 @@ const MIN_EXACT_PAIR_FRACTION = 0.4;
 const MIN_GRAY_DISTANCE_HZ = 20;
 /** Tighter than a level's tolerance, as a single point is enough to match. */
 const POINT_TOLERANCE_HZ = 5;
+/** More than match by chance in a line, and in any line of a gray picture. */
+const MIN_CONFIRMING_POINT_COUNT = 3;
+const MIN_RESUMING_POINT_COUNT = 25;
 
 interface Tuning {
   centerHz: number;
@@ -76,45 +80,59 @@ function getLevelError(
   return Math.abs(Math.abs(frequencyHz - centerHz) - shiftHz / 2);
 }
 
+function countPointsAtLevels(track: TrackPoint[], tuning: Tuning): number {
+  return getLastLines(track, 1).filter(
+    point =>
+      point.isSteady &&
+      getLevelError(point.frequencyHz, tuning) <= POINT_TOLERANCE_HZ,
+  ).length;
+}
+
 /** Tests whether the picture, rather than the dial, explains the change to `next`. */
 function isPictureArtifact(
   current: Tuning,
   next: Tuning,
-  { track }: SignalEvidence,
+  { peaks, track }: SignalEvidence,
 ): boolean {
   const dropHz = current.centerHz - next.centerHz;
-  const isBiasedMode =
+  if (
     current.isPrecise &&
     !next.isPrecise &&
-    Math.abs(dropHz) <= MAX_MODE_BIAS_HZ;
-  // A light gray line lowers the mode, but leaves the margins where they were.
-  const isGrayLine =
-    dropHz >= MIN_GRAY_DISTANCE_HZ &&
-    dropHz <= current.shiftHz - MIN_GRAY_DISTANCE_HZ &&
-    getLastLines(track, 1).some(
-      point =>
-        point.isSteady &&
-        getLevelError(point.frequencyHz, current) <= POINT_TOLERANCE_HZ,
+    Math.abs(dropHz) <= MAX_MODE_BIAS_HZ
+  ) {
+    return true;
+  }
+  if (isFaxShift(dropHz)) {
+    // Black was taken for white if white still has its peak.
+    return peaks.some(
+      ({ frequencyHz }) =>
+        frequencyHz > current.centerHz &&
+        getLevelError(frequencyHz, current) <= MIN_GRAY_DISTANCE_HZ,
     );
-  return isBiasedMode || isGrayLine;
+  }
+  // A gray line lowers the mode, but leaves the margins where they were.
+  return (
+    dropHz >= MIN_GRAY_DISTANCE_HZ && countPointsAtLevels(track, current) > 0
+  );
 }
 
 /** Blank paper or a margin cannot give a center, but shows that it has not moved. */
 function isConfirmed(
   tuning: Tuning,
-  { peaks, comb, lines }: SignalEvidence,
+  { peaks, comb, track }: SignalEvidence,
   hasTimedOut: boolean,
 ): boolean {
   if (comb) {
     return false;
   }
-  const isBlackOrWhite = (frequencyHz: number) =>
-    getLevelError(frequencyHz, tuning) <= LEVEL_TOLERANCE_HZ;
-  const { modeHz, steadyModeCount } = lines.profile;
-  return hasTimedOut
-    ? isBlackOrWhite(modeHz) && steadyModeCount > POINTS_PER_LINE / 2
-    : isBlackOrWhite(modeHz) ||
-        peaks.some(peak => isBlackOrWhite(peak.frequencyHz));
+  if (hasTimedOut) {
+    return countPointsAtLevels(track, tuning) >= MIN_RESUMING_POINT_COUNT;
+  }
+  return (
+    peaks.some(
+      peak => getLevelError(peak.frequencyHz, tuning) <= LEVEL_TOLERANCE_HZ,
+    ) || countPointsAtLevels(track, tuning) >= MIN_CONFIRMING_POINT_COUNT
+  );
 }
 
 /** Creates an estimate of the mistuning in Hz, which is null when unknown. */

@@ -6,12 +6,13 @@ import { getLastLines, LEVEL_TOLERANCE_HZ } from './FrequencyTrack';
 import { isFaxShift, MAX_SHIFT_HZ, MIN_SHIFT_HZ } from './LineProfile';
 import type { SignalEvidence } from './SignalEvidence';
 
-/** Echo moves a short pulse by up to 20 Hz, so a smaller excess is not believed. */
+/** Echo moves a short pulse by up to 20 Hz, so a smaller excess is ignored. */
 const MIN_WIDE_SHIFT_HZ = 825;
 const MIN_WIDE_FRACTION = 0.7;
-/** Text gives an occasional chance run, so wide runs must be frequent or many. */
+/** Text gives an occasional chance run, so wide runs must be frequent. */
 const MIN_WIDE_FRAME_FRACTION = 0.25;
-const CONCLUSIVE_WIDE_FRAME_COUNT = 100;
+/** Ten seconds of phasing settle the shift, which is constant for a station. */
+const MAX_MEASURED_COUNT = 100;
 
 function measureShift({ lines, peaks, track }: SignalEvidence): number | null {
   const { modeHz, shiftsHz } = lines.profile;
@@ -50,16 +51,12 @@ export function createShiftEstimator(): (evidence: SignalEvidence) => number {
   }
 
   return evidence => {
-    if (evidence.lines.modeColor) {
+    if (evidence.lines.modeColor && measuredCount < MAX_MEASURED_COUNT) {
       addFrame(measureShift(evidence));
     }
     const isWide =
       wideCount > MIN_WIDE_FRACTION * measuredCount &&
-      wideCount >
-        Math.min(
-          MIN_WIDE_FRAME_FRACTION * frameCount,
-          CONCLUSIVE_WIDE_FRAME_COUNT,
-        );
+      wideCount > MIN_WIDE_FRAME_FRACTION * frameCount;
     return isWide
       ? Math.min(wideSumHz / wideCount, MAX_SHIFT_HZ)
       : MIN_SHIFT_HZ;

@@ -46,8 +46,8 @@ function selectKind(
   }
   // Voice and Morse have pauses, so `other` must recur rather than persist.
   if (
-    observations.slice(0, ENTRY_FRAME_COUNT).includes('other') &&
-    observations.slice(-ENTRY_FRAME_COUNT).includes('other')
+    observations.slice(0, ENTRY_FRAME_COUNT).some(isSignalPresent) &&
+    observations.slice(-ENTRY_FRAME_COUNT).some(isSignalPresent)
   ) {
     return 'other';
   }

@@ -23,9 +23,6 @@ const CLEAR_PEAK_POWER_FRACTION = 0.15;
 /** The track of noise jumps further than this at three points in four. */
 const MAX_CONTINUOUS_STEP_HZ = 130;
 const MIN_CONTINUOUS_FRACTION = 0.6;
-/** Fast narrow-shift keying has neither, but is far narrower than a receiver's noise. */
-const NARROWBAND_HALF_WIDTH_HZ = 200;
-const NARROWBAND_POWER_FRACTION = 0.8;
 
 /** One frame's measurements, from which its verdicts are drawn. */
 export interface SignalEvidence {
@@ -66,14 +63,6 @@ export function detectActivity({
       (prominence >= CLEAR_PEAK_PROMINENCE &&
         power >= CLEAR_PEAK_POWER_FRACTION * bandPower),
   );
-  const { modeHz } = lines.profile;
-  const powerNearMode = getBandPower(
-    powers,
-    modeHz - NARROWBAND_HALF_WIDTH_HZ,
-    modeHz + NARROWBAND_HALF_WIDTH_HZ,
-  );
-  const hasCarrier =
-    isContinuous(getLastLines(track, 1)) ||
-    powerNearMode >= NARROWBAND_POWER_FRACTION * bandPower;
+  const hasCarrier = isContinuous(getLastLines(track, 1));
   return hasPeak || hasCarrier || comb || lines.kind ? 'signal' : 'noise';
 }

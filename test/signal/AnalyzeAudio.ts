@@ -1,13 +1,17 @@
 import type { SpectrumFrame } from '@appTypes/Spectrum';
 import { createPipeline } from '@decoder/Pipeline';
 
+import type { Segment } from './Segments';
+import { type Channel, synthesizeAudio } from './Transmitter';
+
 const BUFFER_SAMPLE_COUNT = 1024;
+const DEFAULT_RATE_HZ = 11025;
 
 /** Returns the spectrum frames that an idle pipeline emits for `samples`. */
 export function analyzeAudio(
   samples: Float32Array,
   inputRateHz: number,
-  sampleRateHz = 11025,
+  sampleRateHz = DEFAULT_RATE_HZ,
 ): SpectrumFrame[] {
   const pipeline = createPipeline();
   const events = pipeline({ type: 'open', inputRateHz, sampleRateHz });
@@ -37,4 +41,15 @@ export function measureMaxError(
     Math.abs((frame[field] ?? Infinity) - expected),
   );
   return errors.length > 0 ? Math.max(...errors) : Infinity;
+}
+
+export function analyzeSegments(
+  segments: Segment[],
+  channel: Partial<Channel> = {},
+): SpectrumFrame[] {
+  const sampleRateHz = DEFAULT_RATE_HZ;
+  return analyzeAudio(
+    synthesizeAudio(segments, { sampleRateHz, ...channel }),
+    sampleRateHz,
+  );
 }
