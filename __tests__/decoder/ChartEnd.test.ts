@@ -3,10 +3,7 @@ import { WHITE_HZ } from '@utils/FaxFormat';
 
 import { collectCharts } from '../../test/signal/DecodeAudio';
 import { drawLineChart } from '../../test/signal/Pictures';
-import {
-  receiveSegments,
-  summarizeCharts,
-} from '../../test/signal/ReceiveSegments';
+import { receiveSegments, summarizeCharts } from '../../test/signal/Reception';
 import {
   createDeadAir,
   createPhasing,

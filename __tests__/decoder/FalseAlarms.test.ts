@@ -6,10 +6,7 @@ import {
   drawSatellitePicture,
 } from '../../test/signal/Pictures';
 import { createRandom } from '../../test/signal/Random';
-import {
-  receiveSegments,
-  summarizeCharts,
-} from '../../test/signal/ReceiveSegments';
+import { receiveSegments, summarizeCharts } from '../../test/signal/Reception';
 import {
   createBroadcast,
   createDeadAir,

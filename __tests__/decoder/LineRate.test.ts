@@ -8,7 +8,7 @@ import {
   RECEPTION_RATE_HZ,
   type ReceptionOptions,
   receiveSegments,
-} from '../../test/signal/ReceiveSegments';
+} from '../../test/signal/Reception';
 import {
   createBroadcast,
   createPhasing,

@@ -4,7 +4,7 @@ import {
   getMeanGrayLevel,
   receiveSegments,
   summarizeCharts,
-} from '../../test/signal/ReceiveSegments';
+} from '../../test/signal/Reception';
 import {
   createPictureSegment,
   createStartTone,

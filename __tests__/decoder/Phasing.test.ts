@@ -11,7 +11,7 @@ import {
   RECEPTION_RATE_HZ,
   type ReceptionOptions,
   receiveSegments,
-} from '../../test/signal/ReceiveSegments';
+} from '../../test/signal/Reception';
 import {
   createBroadcast,
   createDeadAir,

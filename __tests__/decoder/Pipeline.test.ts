@@ -12,7 +12,7 @@ import {
   RECEPTION_RATE_HZ,
   receiveSegments,
   summarizeCharts,
-} from '../../test/signal/ReceiveSegments';
+} from '../../test/signal/Reception';
 import {
   createBroadcast,
   createPhasing,

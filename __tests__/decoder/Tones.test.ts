@@ -7,7 +7,7 @@ import {
   type ReceptionOptions,
   receiveSegments,
   summarizeCharts,
-} from '../../test/signal/ReceiveSegments';
+} from '../../test/signal/Reception';
 import {
   createDeadAir,
   createPhasing,

@@ -5,10 +5,7 @@ import {
   drawLineChart,
   drawSatellitePicture,
 } from '../../test/signal/Pictures';
-import {
-  getMeanGrayLevel,
-  receiveSegments,
-} from '../../test/signal/ReceiveSegments';
+import { getMeanGrayLevel, receiveSegments } from '../../test/signal/Reception';
 import {
   createBroadcast,
   createPhasing,
