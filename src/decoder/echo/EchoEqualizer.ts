@@ -1,11 +1,10 @@
 'worklet';
 
-import type { SignalKind } from '@appTypes/Spectrum';
-
 import {
   BLOCK_SAMPLE_COUNT,
   type BasebandStage,
   createBasebandBlock,
+  type SignalContext,
 } from '../Baseband';
 import { appendBlock, copyBlock, getBlockView } from '../SlidingWindow';
 import { applyCrossfade } from './Crossfade';
@@ -25,9 +24,9 @@ export function createEchoEqualizer(): BasebandStage {
   const overlap = createBasebandBlock(OVERLAP_SAMPLE_COUNT);
   let outputIndex = 0;
 
-  function processHop(signal: SignalKind): void {
+  function processHop(context: SignalContext): void {
     const wasEngaged = equalizer.isEngaged();
-    const frame = equalizer.processFrame(input, signal);
+    const frame = equalizer.processFrame(input, context);
     copyBlock(frame.hop, output);
     if (wasEngaged || equalizer.isEngaged()) {
       applyCrossfade(overlap, output);
@@ -39,11 +38,11 @@ export function createEchoEqualizer(): BasebandStage {
     delaySampleCount:
       LOOKAHEAD_SAMPLE_COUNT + HOP_SAMPLE_COUNT - BLOCK_SAMPLE_COUNT,
     getImpairments: () => (equalizer.isEngaged() ? ['echo'] : []),
-    processBlock(block, { signal }) {
+    processBlock(block, context) {
       appendBlock(input.samples, block);
       outputIndex = (outputIndex + BLOCK_SAMPLE_COUNT) % HOP_SAMPLE_COUNT;
       if (outputIndex === 0) {
-        processHop(signal);
+        processHop(context);
       }
       copyBlock(getBlockView(output, outputIndex, BLOCK_SAMPLE_COUNT), block);
     },

@@ -3,15 +3,16 @@
 import type { SignalKind } from '@appTypes/Spectrum';
 import { createFft } from '@utils/Fft';
 
+import type { SignalContext } from '../Baseband';
 import {
   createChannelEstimate,
   updateChannelEstimate,
 } from './ChannelEstimate';
+import { computeBenefit, hasEcho } from './Distortion';
 import {
   addComparison,
   addEchoFreeFrame,
   createEvidence,
-  hasEcho,
   shouldRestart,
 } from './Evidence';
 import {
@@ -35,7 +36,7 @@ const PERIODIC_SIGNALS: SignalKind[] = ['startTone', 'phasing', 'stopTone'];
 
 export interface FrameEqualizer {
   /** Returns the equalized frame while engaged, and otherwise `input`. */
-  processFrame(input: Frame, signal: SignalKind): Frame;
+  processFrame(input: Frame, context: SignalContext): Frame;
   isEngaged(): boolean;
 }
 
@@ -49,12 +50,15 @@ export function createFrameEqualizer(): FrameEqualizer {
   let evidence = createEvidence(0);
   let hopsUntilUpdate = FRAME_SAMPLE_COUNT / HOP_SAMPLE_COUNT;
 
-  function equalizeAndUpdate(input: Frame, signal: SignalKind): void {
+  function equalizeAndUpdate(
+    input: Frame,
+    { state, signal }: SignalContext,
+  ): void {
     const { response, updateCount } = estimate;
-    const isPeriodic = PERIODIC_SIGNALS.includes(signal);
-    const isInformative = isPeriodic
-      ? updateCount > 0
-      : !DEAD_AIR_SIGNALS.includes(signal);
+    const canTrain =
+      state === 'receiving' && !PERIODIC_SIGNALS.includes(signal);
+    const isInformative =
+      !DEAD_AIR_SIGNALS.includes(signal) && (canTrain || updateCount > 0);
     const before = measureRipple(input.center);
     if (!evidence.isEngaged && !(isInformative && hasEcho(before))) {
       addEchoFreeFrame(evidence);
@@ -66,11 +70,17 @@ export function createFrameEqualizer(): FrameEqualizer {
       addEchoFreeFrame(evidence);
       return;
     }
-    addComparison(evidence, before, after);
+    const benefit = computeBenefit(before, after);
+    if (benefit < 0 && !hasEcho(before)) {
+      // The estimate is kept: blank paper shows no echo in any cabin.
+      evidence.isEngaged = false;
+      return;
+    }
+    addComparison(evidence, benefit);
     if (shouldRestart(evidence, updateCount)) {
       estimate = createChannelEstimate();
       evidence = createEvidence(evidence.confidence);
-    } else if (!isPeriodic) {
+    } else if (canTrain) {
       const residual = measureResidual(spectrum, response, equalized.samples);
       updateChannelEstimate(estimate, residual);
       denoiseResponse(response);
@@ -78,9 +88,9 @@ export function createFrameEqualizer(): FrameEqualizer {
   }
 
   return {
-    processFrame(input, signal) {
+    processFrame(input, context) {
       if (--hopsUntilUpdate === 0) {
-        equalizeAndUpdate(input, signal);
+        equalizeAndUpdate(input, context);
         hopsUntilUpdate = getUpdateIntervalHops(evidence, estimate.updateCount);
       } else if (evidence.isEngaged) {
         applyInverseFilter(input, estimate.response, equalized);

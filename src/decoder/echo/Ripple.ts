@@ -5,10 +5,10 @@ import { computeMedian } from '@utils/Statistics';
 import type { BasebandBlock } from '../Baseband';
 
 /**
- * Two periods of the 800 Hz beat between black and white. At this lag the
+ * About a period of the 800 Hz beat between black and white. At this lag the
  * envelope of an echoed signal correlates with itself; that of noise does not.
  */
-const LAG_SAMPLE_COUNT = 9;
+const LAG_SAMPLE_COUNT = 5;
 /** Not a multiple of the period of that beat, or of the start or stop tone. */
 const MEDIAN_STRIDE_SAMPLE_COUNT = 23;
 

@@ -1,0 +1,207 @@
+import { LINE_SECONDS } from '@utils/FaxFormat';
+import { computeMean } from '@utils/Statistics';
+
+import { createCabinEchoes } from '../../test/signal/Cabin';
+import { decodeAudio } from '../../test/signal/DecodeAudio';
+import { dropSamples } from '../../test/signal/Disturbances';
+import { equalizeAudio } from '../../test/signal/EqualizeAudio';
+import { measurePictureError } from '../../test/signal/PictureError';
+import {
+  drawLineChart,
+  drawPicture,
+  drawSatellitePicture,
+} from '../../test/signal/Pictures';
+import { createPictureSegment, type Picture } from '../../test/signal/Segments';
+import { type Channel, synthesizeAudio } from '../../test/signal/Transmitter';
+
+/** High enough that the transmitter barely rounds the pixel edges. */
+const sampleRateHz = 22050;
+const LINE_SAMPLE_COUNT = LINE_SECONDS * sampleRateHz;
+/** The lines that the equalizer may take to learn a cabin. */
+const LEARNING_LINE_COUNT = 16;
+/** Without the equalizer, these cabins give errors above 0.15. */
+const MAX_ERROR = 0.05;
+const CABLE = { echoes: [], snrDb: Infinity };
+
+const chart = drawLineChart(48);
+
+function transmitPicture(picture: Picture, channel: Partial<Channel> = {}) {
+  return synthesizeAudio([createPictureSegment(picture)], {
+    sampleRateHz,
+    snrDb: 28,
+    echoes: createCabinEchoes(3),
+    ...channel,
+  });
+}
+
+function receivePicture(picture: Picture, channel: Partial<Channel> = {}) {
+  return equalizeAudio(transmitPicture(picture, channel), sampleRateHz);
+}
+
+function measureErrorFrom(
+  startLineIndex: number,
+  actual: Picture,
+  expected: Picture,
+): number {
+  return measurePictureError(
+    actual.slice(startLineIndex),
+    expected.slice(startLineIndex),
+  );
+}
+
+describe('echo removal', () => {
+  const expected = receivePicture(chart, CABLE).plain;
+
+  it.each([1, 2, 3])('removes 85%% of the error in cabin %i', seed => {
+    const { plain, equalized } = receivePicture(chart, {
+      echoes: createCabinEchoes(3, seed),
+    });
+
+    expect(
+      measureErrorFrom(LEARNING_LINE_COUNT, equalized, expected),
+    ).toBeLessThan(0.15 * measurePictureError(plain, expected));
+  });
+
+  it.each([-60, -3])('works at an input level of %i dBFS', levelDbfs => {
+    const { equalized } = receivePicture(chart, { levelDbfs });
+
+    expect(
+      measureErrorFrom(LEARNING_LINE_COUNT, equalized, expected),
+    ).toBeLessThan(MAX_ERROR);
+  });
+
+  it('reports the echo that it removes', () => {
+    expect(receivePicture(chart).isEngagedAtEnd).toBe(true);
+  });
+
+  it('works in manual mode, without phasing', () => {
+    const [throughCabin, throughCable] = [{}, CABLE].map(
+      channel =>
+        decodeAudio(transmitPicture(chart, channel), {
+          inputRateHz: sampleRateHz,
+          mode: 'manual',
+        }).charts[0].lines,
+    );
+
+    expect(
+      measureErrorFrom(LEARNING_LINE_COUNT, throughCabin, throughCable),
+    ).toBeLessThan(MAX_ERROR);
+  });
+
+  it('recovers after the phone is moved', () => {
+    const moveLineIndex = 16;
+    const moveSampleIndex = moveLineIndex * LINE_SAMPLE_COUNT;
+    const samples = transmitPicture(chart, { echoes: createCabinEchoes(3, 2) });
+    samples.set(
+      transmitPicture(chart).subarray(moveSampleIndex),
+      moveSampleIndex,
+    );
+
+    const { equalized } = equalizeAudio(samples, sampleRateHz);
+
+    expect(
+      measureErrorFrom(
+        moveLineIndex + LEARNING_LINE_COUNT,
+        equalized,
+        expected,
+      ),
+    ).toBeLessThan(MAX_ERROR);
+  });
+
+  it('keeps its estimate across dropped samples', () => {
+    const samples = dropSamples(
+      transmitPicture(chart),
+      30 * LINE_SAMPLE_COUNT,
+      2 * LINE_SAMPLE_COUNT,
+    );
+
+    const { equalized } = equalizeAudio(samples, sampleRateHz);
+
+    expect(
+      measurePictureError(equalized.slice(31, 35), expected.slice(33)),
+    ).toBeLessThan(MAX_ERROR);
+  });
+
+  it('keeps its estimate across 30 s of blank paper', () => {
+    const blankPaper = drawPicture(60, () => 255);
+    const picture = [
+      ...chart.slice(0, 20),
+      ...blankPaper,
+      ...chart.slice(0, 6),
+    ];
+
+    const { equalized } = receivePicture(picture);
+
+    expect(
+      measureErrorFrom(81, equalized, receivePicture(picture, CABLE).plain),
+    ).toBeLessThan(MAX_ERROR);
+  });
+});
+
+describe('picture content after echo removal', () => {
+  const TOP_LINE_INDEX = 30;
+  const LEFT_COLUMN = 700;
+
+  /** Sends `pattern`, in which `#` is ink, within a chart and reads it back. */
+  function receivePattern(pattern: string[]): string[] {
+    const picture = chart.map(line => line.slice());
+    pattern.forEach((row, rowIndex) =>
+      picture[TOP_LINE_INDEX + rowIndex].set(
+        [...row].map(symbol => (symbol === '#' ? 0 : 255)),
+        LEFT_COLUMN,
+      ),
+    );
+    const { equalized } = receivePicture(picture);
+    return pattern.map((row, rowIndex) => {
+      const pixels = equalized[TOP_LINE_INDEX + rowIndex].subarray(
+        LEFT_COLUMN,
+        LEFT_COLUMN + row.length,
+      );
+      return Array.from(pixels, pixel => (pixel < 128 ? '#' : '.')).join('');
+    });
+  }
+
+  it('keeps an isobar that is one pixel wide', () => {
+    const isobar = [
+      '...#.........',
+      '....#........',
+      '.....#.......',
+      '......#......',
+      '.......#.....',
+      '........#....',
+    ];
+
+    expect(receivePattern(isobar)).toEqual(isobar);
+  });
+
+  it('keeps each pixel of the similar digits 3, 6, 8 and 9', () => {
+    const digits = [
+      '..######..######..######..######..',
+      '......##..##......##..##..##..##..',
+      '..######..######..######..######..',
+      '......##..##..##..##..##......##..',
+      '..######..######..######..######..',
+    ];
+
+    expect(receivePattern(digits)).toEqual(digits);
+  });
+
+  it.each([30, 15])(
+    'keeps the grays of a satellite picture at %i dB SNR',
+    snrDb => {
+      const picture = drawSatellitePicture(48);
+      const { equalized } = receivePicture(picture, { snrDb });
+
+      const grayErrors = [70, 100, 130, 160, 190].map(grayLevel => {
+        const pixels = equalized.flatMap((line, lineIndex) =>
+          [...line].filter(
+            (_pixel, column) => picture[lineIndex][column] === grayLevel,
+          ),
+        );
+        return Math.abs(computeMean(pixels) - grayLevel);
+      });
+
+      expect(Math.max(...grayErrors)).toBeLessThan(8);
+    },
+  );
+});
