@@ -28,6 +28,8 @@ const MIN_SUSTAINED_CORRELATION_GAIN = 0.2;
 const MAX_CONTRADICTION_RATIO = 0.05;
 /** A small shift must be this many times the scatter of the lines around it. */
 const MIN_SHIFT_TO_JITTER_RATIO = 16;
+/** Keeps the rounding of line shifts, and other steps under 3 px, from counting. */
+const MIN_JITTER_PIXELS = 0.15;
 
 /** Tests whether the shift outlasts a row of labels spaced like the meridians. */
 export function isShiftSustained({
@@ -87,6 +89,7 @@ export function isShiftConsistent({
     contradiction += Math.max(0, -evidence);
   }
   const jitter = Math.max(
+    MIN_JITTER_PIXELS,
     measureJitter(history, firstLine),
     measureJitter(history, lineIndex),
   );

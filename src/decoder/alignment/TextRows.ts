@@ -3,7 +3,7 @@
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 import { wrapUnsigned } from '@utils/Numbers';
 
-import { correlateEdges } from './EdgeMatching';
+import { matchEdges, sumScores, type EdgeMatch } from './EdgeMatching';
 import type { Edges } from './Edges';
 import { getLineEdges, getProfileEdges, type LineHistory } from './LineHistory';
 
@@ -23,18 +23,22 @@ const MIN_ROW_LINE_COUNT = 10;
 const MAX_ROW_LINE_COUNT = 64;
 /** Noise on blank paper correlates less than this from line to line. */
 const MIN_INK_CORRELATION = 0.2;
-/** Keeps a full stop and drops residual noise. */
-const MIN_EDGE_WEIGHT_RATIO = 0.025;
+/** Noise edges that match by chance score less than this part of a glyph's. */
+const MIN_INK_SCORE_RATIO = 0.3;
 /** Wider than a space between words, narrower than both page margins. */
 const MAX_WORD_GAP_PIXELS = 48;
+
+function matchLineAbove(history: LineHistory, lineIndex: number): EdgeMatch[] {
+  return matchEdges(
+    getLineEdges(history, lineIndex - 1),
+    getLineEdges(history, lineIndex),
+  );
+}
 
 function isInked(history: LineHistory, lineIndex: number): boolean {
   return (
     lineIndex > history.firstLine &&
-    correlateEdges(
-      getLineEdges(history, lineIndex - 1),
-      getLineEdges(history, lineIndex),
-    ) > MIN_INK_CORRELATION
+    sumScores(matchLineAbove(history, lineIndex)) > MIN_INK_CORRELATION
   );
 }
 
@@ -62,13 +66,23 @@ function isRowBottom(history: LineHistory, lastLine: number): boolean {
   return isInked(history, lastLine);
 }
 
-function getInkColumns(edges: Edges): number[] {
-  const maxWeight = Math.max(...edges.flat().map(edge => edge.weight));
-  return edges
-    .flat()
-    .filter(edge => edge.weight >= MIN_EDGE_WEIGHT_RATIO * maxWeight)
-    .map(edge => edge.column)
-    .sort((first, second) => first - second);
+/** Uses single lines, because the row's profile loses a glyph without a stem. */
+function getInkColumns(
+  history: LineHistory,
+  top: number,
+  endLine: number,
+): number[] {
+  const columns = new Set<number>();
+  for (let lineIndex = top + 1; lineIndex < endLine; lineIndex++) {
+    const matches = isInked(history, lineIndex)
+      ? matchLineAbove(history, lineIndex)
+      : [];
+    const maxScore = Math.max(...matches.map(match => match.score));
+    matches
+      .filter(match => match.score >= MIN_INK_SCORE_RATIO * maxScore)
+      .forEach(match => columns.add(Math.round(match.column)));
+  }
+  return Array.from(columns).sort((first, second) => first - second);
 }
 
 /** Returns the row whose separator the newest line of `history` completes. */
@@ -84,8 +98,7 @@ export function findCompletedTextRow(history: LineHistory): TextRow | null {
   ) {
     return null;
   }
-  const edges = getProfileEdges(history, top, endLine);
-  const columns = getInkColumns(edges);
+  const columns = getInkColumns(history, top, endLine);
   if (columns.length === 0) {
     return null;
   }
@@ -99,7 +112,7 @@ export function findCompletedTextRow(history: LineHistory): TextRow | null {
   return {
     // The faint top of a glyph does not count as inked.
     firstLine: top - SEPARATOR_LINE_COUNT / 2,
-    edges,
+    edges: getProfileEdges(history, top, endLine),
     startColumn: columns[gapsBefore.indexOf(widestGap)],
     isWrapped:
       gapsBefore[0] <= MAX_WORD_GAP_PIXELS &&
