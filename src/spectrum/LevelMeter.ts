@@ -4,8 +4,8 @@ import type { LevelStatus, SpectrumFrame } from '@appTypes/Spectrum';
 
 import { convertPowerToDb } from './Decibels';
 
-/** Prime, so that no common tone is always sampled at the same phase. */
-const SAMPLE_STRIDE = 13;
+/** Reads 200 samples a frame at 48 kHz; prime, so that no common tone aliases to 0 Hz. */
+const SAMPLE_STRIDE = 23;
 const CLIPPING_AMPLITUDE = 0.98;
 /** A single static crash clips fewer of a frame's samples than this. */
 const MAX_CLIPPED_FRACTION = 0.02;

@@ -24,8 +24,8 @@ const MIN_KEYED_DISTANCE_HZ = 150;
 const MIN_KEYED_FRACTION = 0.12;
 /** A black margin; even an idling teleprinter has twice as many shifted points. */
 const MAX_GRID_INK_SCORE = 4;
-/** Half-and-half phasing, less the points that noise and echo disturb. */
-const MIN_BACKGROUND_POINT_COUNT = 16;
+/** Over half of a phasing line stays at black or white, even at 0 dB SNR. */
+const MIN_TWO_LEVEL_POINT_COUNT = 36;
 
 type Color = 'black' | 'white';
 
@@ -49,8 +49,9 @@ function findPulseBackground(
     shiftedUpCount,
     shiftsHz,
   } = profile;
+  const twoLevelCount = steadyModeCount + shiftedDownCount + shiftedUpCount;
   if (
-    steadyModeCount < MIN_BACKGROUND_POINT_COUNT ||
+    twoLevelCount < MIN_TWO_LEVEL_POINT_COUNT ||
     shiftedUpCount === shiftedDownCount
   ) {
     return null;

@@ -62,6 +62,21 @@ export function getBandPower(
   return sumBins(powers, getNearestBin(minHz), getNearestBin(maxHz));
 }
 
+/** Returns the power of each band of `bandBinCount` bins from `minHz` to `maxHz`. */
+export function sumBands(
+  powers: Float32Array,
+  minHz: number,
+  maxHz: number,
+  bandBinCount: number,
+): number[] {
+  const endBin = getNearestBin(maxHz);
+  const bandPowers: number[] = [];
+  for (let bin = getNearestBin(minHz); bin < endBin; bin += bandBinCount) {
+    bandPowers.push(sumBins(powers, bin, bin + bandBinCount));
+  }
+  return bandPowers;
+}
+
 /** Returns the power in the three bins that hold a tone at `frequencyHz`. */
 export function getTonePower(
   powers: Float32Array,
@@ -75,13 +90,13 @@ export function getTonePower(
 export function createSpectrumAverager(): (
   powers: Float32Array,
 ) => Float32Array {
-  const history = Array.from(
-    { length: FRAMES_PER_LINE },
-    () => new Float32Array(SPECTRUM_SIZE),
+  const history = new Array<Float32Array>(FRAMES_PER_LINE).fill(
+    new Float32Array(SPECTRUM_SIZE),
   );
 
   return powers => {
     appendToHistory(history, powers, FRAMES_PER_LINE);
+    // One pass over all five costs a third of what five passes do under Hermes.
     const [first, second, third, fourth, fifth] = history;
     const size = powers.length;
     const average = new Float32Array(size);

@@ -24,7 +24,7 @@ const CLEAR_PEAK_POWER_FRACTION = 0.15;
 const MAX_CONTINUOUS_STEP_HZ = 130;
 const MIN_CONTINUOUS_FRACTION = 0.6;
 
-/** One frame's measurements, from which its verdicts are drawn. */
+/** One frame's measurements: the input of the classifier and the estimators. */
 export interface SignalEvidence {
   powers: Float32Array;
   peaks: SpectralPeak[];
@@ -63,6 +63,10 @@ export function detectActivity({
       (prominence >= CLEAR_PEAK_PROMINENCE &&
         power >= CLEAR_PEAK_POWER_FRACTION * bandPower),
   );
-  const hasCarrier = isContinuous(getLastLines(track, 1));
-  return hasPeak || hasCarrier || comb || lines.kind ? 'signal' : 'noise';
+  const hasSignal =
+    hasPeak ||
+    comb !== null ||
+    lines.kind !== null ||
+    isContinuous(getLastLines(track, 1));
+  return hasSignal ? 'signal' : 'noise';
 }

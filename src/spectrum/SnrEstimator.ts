@@ -6,12 +6,7 @@ import { computeMedian } from '@utils/Statistics';
 
 import { convertPowerToDb } from './Decibels';
 import { getLastLines, type TrackPoint } from './FrequencyTrack';
-import {
-  BIN_HZ,
-  FRAMES_PER_LINE,
-  getNearestBin,
-  sumBins,
-} from './PowerSpectrum';
+import { BIN_HZ, FRAMES_PER_LINE, sumBands } from './PowerSpectrum';
 import type { SignalEvidence } from './SignalEvidence';
 import { CLEAR_PEAK_PROMINENCE, sumPowers } from './SpectralPeaks';
 
@@ -41,20 +36,6 @@ const FLOOR_QUANTILE_BIAS = 0.88;
 const SIGNAL_MIN_HZ = 750;
 const SIGNAL_MAX_HZ = 3050;
 const SIGNAL_BAND_BIN_COUNT = 33;
-
-function sumBands(
-  powers: Float32Array,
-  minHz: number,
-  maxHz: number,
-  bandBinCount: number,
-): number[] {
-  const endBin = getNearestBin(maxHz);
-  const bandPowers: number[] = [];
-  for (let bin = getNearestBin(minHz); bin < endBin; bin += bandBinCount) {
-    bandPowers.push(sumBins(powers, bin, bin + bandBinCount));
-  }
-  return bandPowers;
-}
 
 /** Measures the noise density between a picture's edges, where it has no sidebands. */
 function measureTemporalFloor(track: TrackPoint[]): number {

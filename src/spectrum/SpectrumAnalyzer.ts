@@ -21,7 +21,7 @@ import { findToneComb } from './ToneComb';
 import { computeTrace } from './Trace';
 import { FRAME_RATE_HZ } from './TraceFormat';
 
-/** 3.5 s: enough to recognize a picture at 0 dB SNR, and soon forgotten. */
+/** 3.5 s: a shorter track misses pictures at 0 dB SNR; a longer one delays their end. */
 const TRACK_LINE_COUNT = 7;
 
 export interface SpectrumAnalyzer {
