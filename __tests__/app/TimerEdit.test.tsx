@@ -1,17 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { LaunchedApp } from '../../test/Launch';
-import { pressButton, renderTimers } from '../../test/timers/RenderTimers';
+import { pressButton, replaceText } from '../../test/RenderApp';
+import { renderTimers } from '../../test/timers/RenderTimers';
 import { createTimer } from '../../test/timers/TimerFactory';
 import { setTimeZone } from '../../test/timers/TimeZones';
 
 let app: LaunchedApp;
 
 beforeEach(() => setTimeZone('America/New_York'));
-
-function enterText(label: string, text: string) {
-  return userEvent.paste(screen.getByLabelText(label), text);
-}
 
 function selectOption(name: string) {
   return userEvent.press(screen.getByRole('radio', { name }));
@@ -24,8 +21,8 @@ describe('a new timer', () => {
   });
 
   test('is stored with the entered values', async () => {
-    await enterText('Label', ' Ice chart ');
-    await enterText('Broadcast time', '705');
+    await replaceText('Label', ' Ice chart ');
+    await replaceText('Broadcast time', '705');
     await selectOption('UTC');
     await userEvent.press(screen.getByRole('checkbox', { name: 'Sunday' }));
     await pressButton('Lead time +1 min');
@@ -47,7 +44,7 @@ describe('a new timer', () => {
   });
 
   test('can fire once on a date in a later week', async () => {
-    await enterText('Broadcast time', '705');
+    await replaceText('Broadcast time', '705');
     await selectOption('Once');
     await pressButton('Next week');
     await selectOption('Monday 18 January');
@@ -57,13 +54,13 @@ describe('a new timer', () => {
   });
 
   test('shows UTC beside a local time', async () => {
-    await enterText('Broadcast time', '7.05');
+    await replaceText('Broadcast time', '7.05');
 
     expect(screen.getByText('07:05 = 12:05 UTC')).toBeVisible();
   });
 
   test('with an invalid time shows a message and keeps the text', async () => {
-    await enterText('Broadcast time', '2575');
+    await replaceText('Broadcast time', '2575');
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/24-hour time/);
@@ -71,7 +68,7 @@ describe('a new timer', () => {
   });
 
   test('in the past shows a message until the date is changed', async () => {
-    await enterText('Broadcast time', '0500');
+    await replaceText('Broadcast time', '0500');
     await selectOption('Once');
     await pressButton('Save');
     expect(screen.getByRole('alert')).toHaveTextContent(/time has passed/);
@@ -82,7 +79,7 @@ describe('a new timer', () => {
   });
 
   test('that fails to save stays in the editor', async () => {
-    await enterText('Broadcast time', '705');
+    await replaceText('Broadcast time', '705');
     jest
       .spyOn(app.device.database, 'execute')
       .mockRejectedValue(new Error('SQLITE_FULL'));
@@ -103,7 +100,7 @@ describe('an existing timer', () => {
   });
 
   test('is replaced and enabled by Save', async () => {
-    await enterText('Broadcast time', '1800');
+    await replaceText('Broadcast time', '1800');
     await pressButton('Save');
 
     expect(app.timers.state.timers).toMatchObject([
@@ -123,7 +120,7 @@ describe('an existing timer', () => {
   });
 
   test('keeps unsaved changes when leaving is cancelled', async () => {
-    await enterText('Label', 'Ice chart');
+    await replaceText('Label', 'Ice chart');
     await pressButton('Back');
     await pressButton('Cancel');
 
@@ -131,7 +128,7 @@ describe('an existing timer', () => {
   });
 
   test('is unchanged after Discard', async () => {
-    await enterText('Label', 'Ice chart');
+    await replaceText('Label', 'Ice chart');
     await pressButton('Back');
     await pressButton('Discard');
 
@@ -139,7 +136,7 @@ describe('an existing timer', () => {
   });
 
   test('is deleted after one confirmation, even with unsaved changes', async () => {
-    await enterText('Label', 'Ice chart');
+    await replaceText('Label', 'Ice chart');
     await pressButton('Delete timer');
     await pressButton('Delete');
 

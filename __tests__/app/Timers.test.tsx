@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton, renderTimers } from '../../test/timers/RenderTimers';
+import { pressButton } from '../../test/RenderApp';
+import { renderTimers } from '../../test/timers/RenderTimers';
 import { createOnceTimer, createTimer } from '../../test/timers/TimerFactory';
 import { setTimeZone } from '../../test/timers/TimeZones';
 

@@ -11,7 +11,7 @@ import { timeOfDayArbitrary } from '../../../test/timers/Arbitraries';
 import { createTimer } from '../../../test/timers/TimerFactory';
 import { setTimeZone } from '../../../test/timers/TimeZones';
 
-jest.useFakeTimers({ now: new Date('2027-01-08T12:00Z') });
+beforeEach(() => jest.setSystemTime(new Date('2027-01-08T12:00Z')));
 
 function parseForm(changes: Partial<TimerFormValues>) {
   return timerFormSchema.safeParse({

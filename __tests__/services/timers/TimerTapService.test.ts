@@ -12,7 +12,7 @@ let app: LaunchedApp;
 let scheduler: FakeNotificationScheduler;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date('2027-01-08T10:00Z') });
+  jest.setSystemTime(new Date('2027-01-08T10:00Z'));
   app = await launchServices();
   scheduler = app.device.notificationScheduler;
 });
