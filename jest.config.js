@@ -1,5 +1,7 @@
 // Fake timers that also advance by themselves end with their test file.
 const fakeTimers = { enableGlobally: true, advanceTimers: 2 };
+// UTCDate loads first because it must extend the real Date, not the fake one.
+const setupFiles = ['@date-fns/utc', './test/seedPropertyTests.ts'];
 
 module.exports = {
   testTimeout: 60000,
@@ -12,7 +14,7 @@ module.exports = {
       ],
       // Global lookups through Jest's sandbox dominate signal-processing loops.
       sandboxInjectedGlobals: ['Math'],
-      setupFiles: ['./test/seedPropertyTests.ts'],
+      setupFiles,
     },
     {
       displayName: 'app',
@@ -29,7 +31,7 @@ module.exports = {
       setupFiles: [
         'react-native-gesture-handler/jestSetup',
         '@shopify/react-native-skia/jestSetup.js',
-        './test/seedPropertyTests.ts',
+        ...setupFiles,
       ],
       setupFilesAfterEnv: ['./jest.setup.ts'],
     },
