@@ -44,7 +44,8 @@ export function createFadingEqualizer(
   let isEngaged = false;
 
   function findChannel({ state }: SignalContext): TwoPathChannel | null {
-    if (state === 'listening') {
+    // Phasing has too few edges to fix the delay, and its timing must not move.
+    if (state !== 'receiving') {
       estimateChannel = null;
       return null;
     }
