@@ -36,7 +36,7 @@ function isDetailOnPaper(profile: LineProfile): boolean {
   return (
     profile.steadyModeCount >= MIN_PAPER_POINT_COUNT &&
     profile.steadyModeCount <= POINTS_PER_LINE - MIN_DETAIL_POINT_COUNT &&
-    profile.shiftedUpCount <= profile.shiftedDownCount
+    2 * profile.shiftedUpCount <= profile.shiftedDownCount
   );
 }
 
@@ -61,9 +61,12 @@ function hasSharpEdges(track: TrackPoint[]): boolean {
 }
 
 function hasBlackInk(track: TrackPoint[], profile: LineProfile): boolean {
+  // Black below the centroid's band leaves no bias, but a run of it is steady, unlike rumble.
+  const isDetailDark = profile.detailBiasHz < 0 || profile.shiftsHz.length > 0;
   return (
-    profile.shiftedDownCount >= CONCLUSIVE_BLACK_POINT_COUNT ||
-    (profile.detailBiasHz < 0 && hasSharpEdges(track))
+    isDetailDark &&
+    (profile.shiftedDownCount >= CONCLUSIVE_BLACK_POINT_COUNT ||
+      hasSharpEdges(track))
   );
 }
 

@@ -66,11 +66,13 @@ function selectModePoints(line: TrackPoint[]): TrackPoint[] {
 }
 
 function countExactPairs(line: TrackPoint[], modeHz: number): number {
+  const minHz = modeHz - EXACT_TOLERANCE_HZ;
+  const maxHz = modeHz + EXACT_TOLERANCE_HZ;
   let pairCount = 0;
   let wasExact = false;
   for (let index = 0; index < line.length; index++) {
-    const isExact =
-      Math.abs(line[index].frequencyHz - modeHz) <= EXACT_TOLERANCE_HZ;
+    const { frequencyHz } = line[index];
+    const isExact = frequencyHz >= minHz && frequencyHz <= maxHz;
     if (isExact && wasExact) {
       pairCount++;
     }

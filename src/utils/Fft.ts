@@ -78,14 +78,22 @@ function applyRadix4Pass(
       const realD = inputReal * cosineD - inputImaginary * sineD;
       const imaginaryD = inputReal * sineD + inputImaginary * cosineD;
 
-      real[indexA] = realA + realB + (realC + realD);
-      real[indexC] = realA + realB - (realC + realD);
-      real[indexB] = realA - realB + (imaginaryC - imaginaryD);
-      real[indexD] = realA - realB - (imaginaryC - imaginaryD);
-      imaginary[indexA] = imaginaryA + imaginaryB + (imaginaryC + imaginaryD);
-      imaginary[indexC] = imaginaryA + imaginaryB - (imaginaryC + imaginaryD);
-      imaginary[indexB] = imaginaryA - imaginaryB - (realC - realD);
-      imaginary[indexD] = imaginaryA - imaginaryB + (realC - realD);
+      let even = realA + realB;
+      let odd = realC + realD;
+      real[indexA] = even + odd;
+      real[indexC] = even - odd;
+      even = realA - realB;
+      odd = imaginaryC - imaginaryD;
+      real[indexB] = even + odd;
+      real[indexD] = even - odd;
+      even = imaginaryA + imaginaryB;
+      odd = imaginaryC + imaginaryD;
+      imaginary[indexA] = even + odd;
+      imaginary[indexC] = even - odd;
+      even = imaginaryA - imaginaryB;
+      odd = realD - realC;
+      imaginary[indexB] = even + odd;
+      imaginary[indexD] = even - odd;
     }
   }
 }
