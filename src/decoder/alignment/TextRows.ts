@@ -25,6 +25,8 @@ const MAX_ROW_LINE_COUNT = 64;
 const MIN_INK_CORRELATION = 0.2;
 /** Noise edges that match by chance score less than this part of a glyph's. */
 const MIN_INK_SCORE_RATIO = 0.3;
+/** Ignores the last lines of a row when a jump has displaced only those. */
+const MIN_INK_MATCH_COUNT = 3;
 /** Wider than a space between words, narrower than both page margins. */
 const MAX_WORD_GAP_PIXELS = 48;
 
@@ -72,7 +74,7 @@ function getInkColumns(
   top: number,
   endLine: number,
 ): number[] {
-  const columns = new Set<number>();
+  const matchCounts = new Uint8Array(LINE_WIDTH_PIXELS);
   for (let lineIndex = top + 1; lineIndex < endLine; lineIndex++) {
     const matches = isInked(history, lineIndex)
       ? matchLineAbove(history, lineIndex)
@@ -80,9 +82,11 @@ function getInkColumns(
     const maxScore = Math.max(...matches.map(match => match.score));
     matches
       .filter(match => match.score >= MIN_INK_SCORE_RATIO * maxScore)
-      .forEach(match => columns.add(Math.round(match.column)));
+      .forEach(match => matchCounts[Math.floor(match.column)]++);
   }
-  return Array.from(columns).sort((first, second) => first - second);
+  return Array.from(matchCounts.keys()).filter(
+    column => matchCounts[column] >= MIN_INK_MATCH_COUNT,
+  );
 }
 
 /** Returns the row whose separator the newest line of `history` completes. */
