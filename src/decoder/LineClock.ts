@@ -11,8 +11,8 @@ export interface LineClock {
   samplesPerLine: number;
 }
 
-/** Within 0.3 dB up to 0.37 of the pixel rate, at any fractional delay. */
-const INTERPOLATOR = { cutoff: 0.5, tapCount: 8, beta: 2.5 };
+/** Within 0.3 dB up to a third of the pixel rate, at any fractional delay. */
+const INTERPOLATOR = { cutoff: 0.5, tapCount: 6, beta: 2.5 };
 /** Pixels that share one fractional delay: at 300 ppm it is off by 0.03 at most. */
 const RUN_PIXEL_COUNT = 201;
 

@@ -5,11 +5,9 @@ import { PIXEL_RATE_HZ } from '@utils/FaxFormat';
 import { type BasebandBlock, createBasebandBlock } from '../Baseband';
 import { designPolyphaseBank, PHASE_COUNT } from '../FilterDesign';
 import { createPolyphaseInput } from './PolyphaseInput';
-import { MAX_AUDIO_HZ } from './Resampler';
 
-/** The lower edge of a sideband receiver's audio. */
-const MIN_AUDIO_HZ = 300;
-const AUDIO_CENTER_HZ = (MIN_AUDIO_HZ + MAX_AUDIO_HZ) / 2;
+/** The middle of a sideband receiver's audio, 300 to 3000 Hz. */
+const AUDIO_CENTER_HZ = 1650;
 /**
  * About the center: the shortest filter that is flat within 0.5 dB over the
  * audio band and rejects the mirror image of everything above 950 Hz.

@@ -1,13 +1,13 @@
 'worklet';
 
 import { designPolyphaseBank, PHASE_COUNT } from '../FilterDesign';
-import { createHalfBandDecimator } from './HalfBandDecimator';
 import { createPolyphaseInput } from './PolyphaseInput';
+import { createSplineDecimator } from './SplineDecimator';
 
 /** The upper edge of a sideband receiver's audio. */
-export const MAX_AUDIO_HZ = 3000;
-/** Below this output rate the half-band filter's aliases reach the audio band. */
-const MIN_HALVED_RATE_HZ = 11025;
+const MAX_AUDIO_HZ = 3000;
+/** Below this output rate the spline rejects aliases too weakly. */
+const MIN_SPLINE_RATE_HZ = 11025;
 /** Bounds the filter length for rates that barely hold the audio band. */
 const MIN_TRANSITION_HZ = 600;
 
@@ -21,6 +21,9 @@ function createPolyphaseResampler(
   inputRateHz: number,
   outputRateHz: number,
 ): Resampler {
+  if (inputRateHz === outputRateHz) {
+    return samples => samples;
+  }
   const lowerRateHz = Math.min(inputRateHz, outputRateHz);
   const bank = designPolyphaseBank({
     rateHz: inputRateHz,
@@ -56,15 +59,11 @@ export function createResampler(
   inputRateHz: number,
   outputRateHz: number,
 ): Resampler {
-  const stages: Resampler[] = [];
-  let rateHz = inputRateHz;
-  while (rateHz / 2 >= Math.max(outputRateHz, MIN_HALVED_RATE_HZ)) {
-    stages.push(createHalfBandDecimator());
-    rateHz /= 2;
+  const splineRateHz = Math.max(outputRateHz, MIN_SPLINE_RATE_HZ);
+  if (inputRateHz < 2 * splineRateHz) {
+    return createPolyphaseResampler(inputRateHz, outputRateHz);
   }
-  if (rateHz !== outputRateHz) {
-    stages.push(createPolyphaseResampler(rateHz, outputRateHz));
-  }
-  return samples =>
-    stages.reduce((input, resample) => resample(input), samples);
+  const decimateAudio = createSplineDecimator(inputRateHz, splineRateHz);
+  const resampleAudio = createPolyphaseResampler(splineRateHz, outputRateHz);
+  return samples => resampleAudio(decimateAudio(samples));
 }

@@ -12,7 +12,6 @@ import {
   createToneRun,
   extendToneRun,
   hasRunEnded,
-  holdsTone,
   type ToneRun,
 } from './ToneRun';
 
@@ -80,7 +79,7 @@ export function createToneDetector(toneHz: number): ToneDetector {
   function processBlock(input: ToneInput, minSeconds: number): number | null {
     const reading = measureTone(input);
     if (run === null || hasRunEnded(run)) {
-      run = holdsTone(reading) ? createToneRun(input.startPosition) : null;
+      run = reading.hasTone ? createToneRun(input.startPosition) : null;
       isReported = false;
     }
     if (run === null) {

@@ -11,6 +11,12 @@ export const TONE_CELL_SAMPLE_COUNT = 32;
 const SQUARE_WAVE_FUNDAMENTAL = 2 / Math.PI;
 /** From mid-gray. Limits the clicks that dominate the noise of a weak signal. */
 const MAX_DEVIATION = 0.75;
+/** A selective fade leaves this much of a tone; mains hum on a carrier has less. */
+const MIN_STRENGTH = 0.08;
+/** The tone's share of a block's variance: 0.2 at 0 dB SNR, 0.01 in noise. */
+const MIN_PURITY = 0.04;
+/** A tone repeats after one period; a harmonic of mains buzz does not. */
+const MIN_PERIOD_CORRELATION = 0.02;
 
 /** One block of brightness, prepared once for the meters of both tones. */
 export interface ToneInput {
@@ -23,10 +29,7 @@ export interface ToneInput {
 export interface ToneReading {
   /** Amplitude over the block, where a black and white square wave is 1. */
   strength: number;
-  /** The share of the block's variance that the tone accounts for. */
-  purity: number;
-  /** The correlation at a lag of one period; near 0 for a harmonic of mains buzz. */
-  periodicity: number;
+  hasTone: boolean;
   /** In cycles; constant from block to block for a tone exactly on frequency. */
   phase: number;
   /** The strength of each cell of the block, in phase with the whole block. */
@@ -88,6 +91,7 @@ function measureCorrelation(
 export function createToneMeter(
   toneHz: number,
 ): (input: ToneInput) => ToneReading {
+  const periodSampleCount = Math.round(PIXEL_RATE_HZ / toneHz);
   const cosines = createReferenceWave(Math.cos, toneHz);
   const sines = createReferenceWave(Math.sin, toneHz);
 
@@ -121,13 +125,13 @@ export function createToneMeter(
       (cellReal, cell) => cellReal * cosine + cellImaginaries[cell] * sine,
     );
     const strength = computeMean(cellStrengths);
+    const purity = (strength * SQUARE_WAVE_FUNDAMENTAL) ** 2 / 2 / variance;
     return {
       strength,
-      purity: (strength * SQUARE_WAVE_FUNDAMENTAL) ** 2 / 2 / variance,
-      periodicity: measureCorrelation(
-        input,
-        Math.round(PIXEL_RATE_HZ / toneHz),
-      ),
+      hasTone:
+        strength >= MIN_STRENGTH &&
+        purity >= MIN_PURITY &&
+        measureCorrelation(input, periodSampleCount) >= MIN_PERIOD_CORRELATION,
       phase: angle / (2 * Math.PI) - (toneHz * startPosition) / PIXEL_RATE_HZ,
       cellStrengths,
     };

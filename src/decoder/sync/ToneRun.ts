@@ -8,12 +8,6 @@ import { BLOCK_SAMPLE_COUNT } from '../Baseband';
 import { TONE_CELL_SAMPLE_COUNT, type ToneReading } from './ToneMeter';
 
 export const BLOCK_SECONDS = BLOCK_SAMPLE_COUNT / PIXEL_RATE_HZ;
-/** A selective fade leaves this much of a tone; mains hum on a carrier has less. */
-const MIN_STRENGTH = 0.08;
-/** Noise exceeds this in a few percent of blocks; a tone at 0 dB SNR reads 0.2. */
-const MIN_PURITY = 0.04;
-/** A tone's periodicity is at least its purity, less the error of one block. */
-const MIN_PERIODICITY = 0.02;
 /** A run survives a fade of this length. */
 const MAX_GAP_SECONDS = 1.2;
 /** More than the strength of text, so that text seldom keeps a run going. */
@@ -35,18 +29,6 @@ export interface ToneRun {
   frequencyErrorsHz: number[];
   columnStrengthSums: Float64Array;
   columnCellCounts: Float64Array;
-}
-
-export function holdsTone({
-  strength,
-  purity,
-  periodicity,
-}: ToneReading): boolean {
-  return (
-    strength >= MIN_STRENGTH &&
-    purity >= MIN_PURITY &&
-    periodicity >= MIN_PERIODICITY
-  );
 }
 
 export function createToneRun(startPosition: number): ToneRun {
@@ -75,7 +57,7 @@ function addColumnStrengths(run: ToneRun, reading: ToneReading): void {
 
 export function extendToneRun(run: ToneRun, reading: ToneReading): void {
   run.gapBlockCount++;
-  if (holdsTone(reading)) {
+  if (reading.hasTone) {
     if (run.lastPhase !== null) {
       const errorHz =
         wrapSigned(reading.phase - run.lastPhase, 1) / BLOCK_SECONDS;
