@@ -6,25 +6,28 @@ export interface Complex {
   imaginary: number;
 }
 
-export function add(first: Complex, second: Complex): Complex {
+export function addComplex(first: Complex, second: Complex): Complex {
   return {
     real: first.real + second.real,
     imaginary: first.imaginary + second.imaginary,
   };
 }
 
-export function multiply(first: Complex, second: Complex): Complex {
+export function multiplyComplex(first: Complex, second: Complex): Complex {
   return {
     real: first.real * second.real - first.imaginary * second.imaginary,
     imaginary: first.real * second.imaginary + first.imaginary * second.real,
   };
 }
 
-export function scale({ real, imaginary }: Complex, factor: number): Complex {
+export function scaleComplex(
+  { real, imaginary }: Complex,
+  factor: number,
+): Complex {
   return { real: factor * real, imaginary: factor * imaginary };
 }
 
-export function conjugate({ real, imaginary }: Complex): Complex {
+export function conjugateComplex({ real, imaginary }: Complex): Complex {
   return { real, imaginary: -imaginary };
 }
 

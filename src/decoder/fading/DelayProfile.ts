@@ -3,7 +3,12 @@
 import { MIN_POWER } from '@spectrum/Decibels';
 
 import { createBasebandBlock, type BasebandBlock } from '../Baseband';
-import { add, computePower, multiply, scale } from './Complex';
+import {
+  addComplex,
+  computePower,
+  multiplyComplex,
+  scaleComplex,
+} from './Complex';
 import {
   FRAME_SAMPLE_COUNT,
   measureReceivedPower,
@@ -54,14 +59,20 @@ export function createDelayProfile(): DelayProfile {
   /** The least-squares gain from adding a path at `lag` to the one at 0. */
   function computeExplainedPower(lag: number, binScale: number): number {
     const getValue = ({ real, imaginary }: BasebandBlock, index: number) =>
-      scale({ real: real[index], imaginary: imaginary[index] }, binScale);
+      scaleComplex(
+        { real: real[index], imaginary: imaginary[index] },
+        binScale,
+      );
     const index = lag & (FRAME_SAMPLE_COUNT - 1);
     const sourcePower = getValue(autocorrelation, 0).real + MIN_POWER;
-    const overlap = scale(getValue(autocorrelation, index), 1 / sourcePower);
-    const predicted = multiply(overlap, getValue(crossCorrelation, 0));
-    const innovation = add(
+    const overlap = scaleComplex(
+      getValue(autocorrelation, index),
+      1 / sourcePower,
+    );
+    const predicted = multiplyComplex(overlap, getValue(crossCorrelation, 0));
+    const innovation = addComplex(
       getValue(crossCorrelation, index),
-      scale(predicted, -1),
+      scaleComplex(predicted, -1),
     );
     return (
       computePower(innovation) / (1 + DIAGONAL_LOADING - computePower(overlap))

@@ -3,11 +3,11 @@
 import { MIN_POWER } from '@spectrum/Decibels';
 
 import {
-  add,
+  addComplex,
   computePower,
-  conjugate,
-  multiply,
-  scale,
+  conjugateComplex,
+  multiplyComplex,
+  scaleComplex,
   type Complex,
 } from './Complex';
 
@@ -39,7 +39,7 @@ function invertMatrix({ diagonal, cross }: PathMatrix): PathMatrix {
   const determinant = diagonal * diagonal - computePower(cross);
   return {
     diagonal: diagonal / determinant,
-    cross: scale(cross, -1 / determinant),
+    cross: scaleComplex(cross, -1 / determinant),
   };
 }
 
@@ -48,8 +48,14 @@ function applyMatrix(
   { reference, other }: PathPair,
 ): PathPair {
   return {
-    reference: add(scale(reference, diagonal), multiply(cross, other)),
-    other: add(multiply(conjugate(cross), reference), scale(other, diagonal)),
+    reference: addComplex(
+      scaleComplex(reference, diagonal),
+      multiplyComplex(cross, other),
+    ),
+    other: addComplex(
+      multiplyComplex(conjugateComplex(cross), reference),
+      scaleComplex(other, diagonal),
+    ),
   };
 }
 
@@ -60,8 +66,11 @@ export function addScaledPair(
   factor: number,
 ): PathPair {
   return {
-    reference: add(first.reference, scale(second.reference, factor)),
-    other: add(first.other, scale(second.other, factor)),
+    reference: addComplex(
+      first.reference,
+      scaleComplex(second.reference, factor),
+    ),
+    other: addComplex(first.other, scaleComplex(second.other, factor)),
   };
 }
 
@@ -75,7 +84,7 @@ export function applyObservation(
   const information = invertMatrix(prior.covariance);
   const covariance = invertMatrix({
     diagonal: information.diagonal + weight * gram.diagonal,
-    cross: add(information.cross, scale(gram.cross, weight)),
+    cross: addComplex(information.cross, scaleComplex(gram.cross, weight)),
   });
   const weightedGains = addScaledPair(
     applyMatrix(information, prior.gains),
@@ -96,14 +105,17 @@ export function computeExplainedPower(
     -2,
   );
   return -(
-    multiply(conjugate(gains.reference), reference).real +
-    multiply(conjugate(gains.other), other).real
+    multiplyComplex(conjugateComplex(gains.reference), reference).real +
+    multiplyComplex(conjugateComplex(gains.other), other).real
   );
 }
 
 /** Returns the time-reversed channel, which has the same magnitude response. */
 export function reverseGains({ reference, other }: PathPair): PathPair {
-  return { reference: conjugate(other), other: conjugate(reference) };
+  return {
+    reference: conjugateComplex(other),
+    other: conjugateComplex(reference),
+  };
 }
 
 export function computeTotalPower({ reference, other }: PathPair): number {

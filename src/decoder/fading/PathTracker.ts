@@ -9,7 +9,7 @@ import {
   type Fit,
   type FitContext,
 } from './ChannelFit';
-import { conjugate } from './Complex';
+import { conjugateComplex } from './Complex';
 import { MAX_DELAY_SAMPLE_COUNT } from './DelayProfile';
 import { computeOtherFraction } from './PathGains';
 import { measureReceivedPower, type TaperedFrame } from './TaperedFrame';
@@ -68,7 +68,7 @@ export function createPathTracker(
 export function swapReferencePath(tracker: PathTracker): void {
   const { gains, covariance } = tracker.fit;
   tracker.fit.gains = { reference: gains.other, other: gains.reference };
-  covariance.cross = conjugate(covariance.cross);
+  covariance.cross = conjugateComplex(covariance.cross);
   tracker.delaySampleCount *= -1;
 }
 

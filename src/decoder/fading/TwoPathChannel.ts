@@ -1,7 +1,7 @@
 'worklet';
 
 import { createBasebandBlock, type BasebandBlock } from '../Baseband';
-import { scale } from './Complex';
+import { scaleComplex } from './Complex';
 import {
   computeTotalPower,
   type Observation,
@@ -107,7 +107,7 @@ export function observePaths(
     otherImaginary += productImaginary * cosine - productReal * sine;
   }
   const toMean = (real: number, imaginary: number) =>
-    scale({ real, imaginary }, binScale);
+    scaleComplex({ real, imaginary }, binScale);
   return {
     gram: {
       diagonal: binScale * powerSum,

@@ -15,12 +15,12 @@ const PRUNING_FRACTION = 1e-3;
 /** Keeps every sum positive when all remaining paths are impossible. */
 const PRUNED_WEIGHT = 1e-15;
 
-/** Writes each sample's posterior mean ink: 0 for white, 1 for black. */
+/** Writes each sample's posterior mean darkness: 0 for white, 1 for black. */
 export function runBackwardPass(
   trellis: Trellis,
   forward: StateWeights,
   rowSums: Float32Array,
-  ink: Float32Array,
+  darkness: Float32Array,
 ): void {
   const { phaseCount, likelihoods, fallProbabilities, riseProbabilities } =
     trellis;
@@ -85,7 +85,7 @@ export function runBackwardPass(
       const weight4 = black * blackToBlack;
       posteriorSum += weight0 + weight1 + weight2 + weight3 + weight4;
       binSum += weight1 + 2 * weight2 + 3 * weight3 + 4 * weight4;
-      // Slips count as ink, or they would absorb a faint line.
+      // Slips count as darkness, or they would absorb a faint line.
       binSum +=
         slip *
         (white * (edgeToWhite - whiteSlipBack) +
@@ -104,7 +104,7 @@ export function runBackwardPass(
         likelihood * (edgeToWhite + reversal * edgeToBlack);
       sum += fromWhite + fromBlack;
     }
-    ink[index] = binSum / (BINS_PER_BLACK_SAMPLE * posteriorSum);
+    darkness[index] = binSum / (BINS_PER_BLACK_SAMPLE * posteriorSum);
     scale = 1 / sum;
     const reused = after;
     after = before;

@@ -4,7 +4,7 @@ import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
 
 import { BLOCK_SAMPLE_COUNT, type BasebandBlock } from '../Baseband';
 import { appendValues } from '../SlidingWindow';
-import { createInkEstimator, type SignalModel } from './InkEstimator';
+import { createDarknessEstimator, type SignalModel } from './DarknessEstimator';
 import { SEGMENT_SAMPLE_COUNT, type Segment } from './SegmentClassifier';
 
 /** The trellis finds the phase within this many samples each side of a block. */
@@ -32,31 +32,34 @@ export interface LineChartDecoder {
 }
 
 function writeSegment(
-  ink: Float32Array,
+  darkness: Float32Array,
   segmentIndex: number,
   brightness: Float32Array,
 ): void {
   const endIndex = (segmentIndex + 1) * SEGMENT_SAMPLE_COUNT;
   for (let index = endIndex - SEGMENT_SAMPLE_COUNT; index < endIndex; index++) {
-    const inkIndex = index + MARGIN_SAMPLE_COUNT;
+    const darknessIndex = index + MARGIN_SAMPLE_COUNT;
     brightness[index] =
       1 -
-      (1 - 2 * SMOOTHING_TAP) * ink[inkIndex] -
-      SMOOTHING_TAP * (ink[inkIndex - 1] + ink[inkIndex + 1]);
+      (1 - 2 * SMOOTHING_TAP) * darkness[darknessIndex] -
+      SMOOTHING_TAP *
+        (darkness[darknessIndex - 1] + darkness[darknessIndex + 1]);
   }
 }
 
 export function createLineChartDecoder(): LineChartDecoder {
-  const estimateInk = createInkEstimator(WINDOW_SAMPLE_COUNT);
-  const inkAbove = new Float32Array(MARGIN_SAMPLE_COUNT + LINE_WIDTH_PIXELS);
+  const estimateDarkness = createDarknessEstimator(WINDOW_SAMPLE_COUNT);
+  const darknessAbove = new Float32Array(
+    MARGIN_SAMPLE_COUNT + LINE_WIDTH_PIXELS,
+  );
   let isInGrayArea = false;
 
   return {
     decodeBlock(window, model, recentKinds, brightness) {
-      const ink = estimateInk(window, inkAbove, model);
+      const darkness = estimateDarkness(window, darknessAbove, model);
       appendValues(
-        inkAbove,
-        ink.subarray(MARGIN_SAMPLE_COUNT, -MARGIN_SAMPLE_COUNT),
+        darknessAbove,
+        darkness.subarray(MARGIN_SAMPLE_COUNT, -MARGIN_SAMPLE_COUNT),
       );
       const kinds = recentKinds.slice(
         -SEGMENTS_PER_BLOCK - LOOKAHEAD_SEGMENT_COUNT,
@@ -70,12 +73,12 @@ export function createLineChartDecoder(): LineChartDecoder {
           nextKinds.every(nextKind => nextKind === 'gray') ||
           (isInGrayArea && kind !== 'black' && kind !== 'white');
         if (!isInGrayArea) {
-          writeSegment(ink, index, brightness);
+          writeSegment(darkness, index, brightness);
         }
       }
     },
     reset() {
-      inkAbove.fill(0);
+      darknessAbove.fill(0);
       isInGrayArea = false;
     },
   };

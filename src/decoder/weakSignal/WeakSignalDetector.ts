@@ -12,7 +12,7 @@ import {
 import { measureEnvelope } from '../Envelope';
 import { appendBlock, appendValues, getBlockView } from '../SlidingWindow';
 import { createBlankConcealer } from './BlankConcealer';
-import type { SignalModel } from './InkEstimator';
+import type { SignalModel } from './DarknessEstimator';
 import {
   createLineChartDecoder,
   LOOKAHEAD_SEGMENT_COUNT,

@@ -20,12 +20,12 @@ export interface SignalModel {
 }
 
 /**
- * Returns each sample's ink, 0 for white to 1 for black, valid until the next
- * call. `inkAbove` is the ink one line earlier.
+ * Returns each sample's darkness, 0 for white to 1 for black, valid until the next
+ * call. `darknessAbove` is the darkness one line earlier.
  */
-export type InkEstimator = (
+export type DarknessEstimator = (
   window: BasebandBlock,
-  inkAbove: Float32Array,
+  darknessAbove: Float32Array,
   model: SignalModel,
 ) => Float32Array;
 
@@ -37,11 +37,11 @@ const MAX_CONCENTRATION = 10;
 /** Filtered noise fills only part of the baseband, so samples are not independent. */
 const INDEPENDENT_SAMPLE_FRACTION = 0.6;
 
-/** Edge priors under white paper, and under ink, in the line above. */
-const FALL_UNDER_PAPER = 0.008;
-const FALL_UNDER_INK = 0.4;
-const RISE_UNDER_PAPER = 0.3;
-const RISE_UNDER_INK = 0.06;
+/** Edge priors under white and under black in the line above. */
+const FALL_UNDER_WHITE = 0.008;
+const FALL_UNDER_BLACK = 0.4;
+const RISE_UNDER_WHITE = 0.3;
+const RISE_UNDER_BLACK = 0.06;
 
 /** Each phase bin's likelihood is a von Mises density about the sample's lag. */
 function fillLikelihoods(
@@ -78,22 +78,27 @@ function fillLikelihoods(
 
 function fillEdgePriors(
   { fallProbabilities, riseProbabilities }: Trellis,
-  inkAbove: Float32Array,
+  darknessAbove: Float32Array,
 ): void {
   for (let index = 0; index < fallProbabilities.length; index++) {
-    const ink = clamp(
-      (inkAbove[index] + 2 * inkAbove[index + 1] + inkAbove[index + 2]) / 4,
+    const darkness = clamp(
+      (darknessAbove[index] +
+        2 * darknessAbove[index + 1] +
+        darknessAbove[index + 2]) /
+        4,
       0,
       1,
     );
     fallProbabilities[index] =
-      FALL_UNDER_PAPER + (FALL_UNDER_INK - FALL_UNDER_PAPER) * ink;
+      FALL_UNDER_WHITE + (FALL_UNDER_BLACK - FALL_UNDER_WHITE) * darkness;
     riseProbabilities[index] =
-      RISE_UNDER_PAPER + (RISE_UNDER_INK - RISE_UNDER_PAPER) * ink;
+      RISE_UNDER_WHITE + (RISE_UNDER_BLACK - RISE_UNDER_WHITE) * darkness;
   }
 }
 
-export function createInkEstimator(sampleCount: number): InkEstimator {
+export function createDarknessEstimator(
+  sampleCount: number,
+): DarknessEstimator {
   const forward = createStateWeights(sampleCount * MAX_PHASE_COUNT);
   const rowSums = new Float32Array(sampleCount);
   const trellis: Trellis = {
@@ -102,9 +107,9 @@ export function createInkEstimator(sampleCount: number): InkEstimator {
     fallProbabilities: new Float32Array(sampleCount),
     riseProbabilities: new Float32Array(sampleCount),
   };
-  const ink = new Float32Array(sampleCount);
+  const darkness = new Float32Array(sampleCount);
 
-  return (window, inkAbove, model) => {
+  return (window, darknessAbove, model) => {
     const shiftHz = model.whiteHz - model.blackHz;
     trellis.phaseCount = clamp(
       Math.round((BINS_PER_BLACK_SAMPLE * PIXEL_RATE_HZ) / shiftHz),
@@ -112,9 +117,9 @@ export function createInkEstimator(sampleCount: number): InkEstimator {
       MAX_PHASE_COUNT,
     );
     fillLikelihoods(trellis, window, model);
-    fillEdgePriors(trellis, inkAbove);
+    fillEdgePriors(trellis, darknessAbove);
     runForwardPass(trellis, forward, rowSums);
-    runBackwardPass(trellis, forward, rowSums, ink);
-    return ink;
+    runBackwardPass(trellis, forward, rowSums, darkness);
+    return darkness;
   };
 }
