@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { TONES, type Tone } from '@utils/Theme';
@@ -39,7 +40,13 @@ interface IconProps {
 
 export default function Icon({ name, tone = 'primary', size = 24 }: IconProps) {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+    <Svg
+      width={size}
+      height={size}
+      viewBox="0 0 24 24"
+      aria-hidden
+      style={styles.icon}
+    >
       <Path
         d={ICON_PATHS[name]}
         fill="none"
@@ -51,3 +58,7 @@ export default function Icon({ name, tone = 'primary', size = 24 }: IconProps) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});

@@ -6,6 +6,7 @@ import { createGrayImage, getRow, type GrayImage } from './GrayImage';
 import type { LineBuffer } from './LineBuffer';
 import { getLineShift } from './LineShift';
 import { rotateImage } from './Rotation';
+import { shiftLine } from './ShiftLine';
 
 export const DEFAULT_RENDER_OPTIONS: RenderOptions = {
   alignment: [],
@@ -44,11 +45,9 @@ export function* renderChart(
   const image = createGrayImage(LINE_WIDTH_PIXELS, lineCount);
   const levelTable = createLevelTable(options);
   for (let lineIndex = 0; lineIndex < lineCount; lineIndex++) {
-    const line = lines.getLine(lineIndex);
     const shift = getLineShift(options, lineIndex);
     const row = getRow(image, lineIndex);
-    row.set(line.subarray(shift));
-    row.set(line.subarray(0, shift), LINE_WIDTH_PIXELS - shift);
+    row.set(shiftLine(lines.getLine(lineIndex), shift));
     if (options.bwEnabled || options.inverted) {
       mapLevels(row, levelTable);
     }

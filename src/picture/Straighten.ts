@@ -1,5 +1,5 @@
 import type { AlignmentSegment, Corrections } from '@appTypes/FaxImage';
-import { shiftLine } from '@decoder/alignment/ShiftLine';
+import { shiftLine } from './ShiftLine';
 import {
   BAND_LINE_COUNT,
   createSlantEstimator,
@@ -12,7 +12,7 @@ import type { LineBuffer } from './LineBuffer';
 import { getAlignmentShift } from './LineShift';
 import { findMarginCenter } from './Margin';
 
-const MAX_SLANT_PER_K_LINES = 1000;
+export const MAX_SLANT_PER_K_LINES = 1000;
 /** Bands are spread over the chart, so its length does not affect the cost. */
 const MAX_BAND_COUNT = 160;
 

@@ -1,10 +1,12 @@
 import { utc } from '@date-fns/utc';
-import { format, isThisYear, isToday, isYesterday } from 'date-fns';
+import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+
+import { convertToPhoneTime } from './PhoneTimeZone';
 
 type DateInput = Date | string | number;
 
-export function formatLocalTime(date: DateInput): string {
-  return format(date, 'HH:mm');
+export function formatLocalTime(date: DateInput, pattern = 'HH:mm'): string {
+  return format(convertToPhoneTime(new Date(date)), pattern);
 }
 
 export function formatUtcTime(date: DateInput): string {
@@ -17,13 +19,16 @@ export function formatLocalAndUtcTime(date: DateInput): string {
 }
 
 export function formatDay(date: DateInput): string {
-  if (isToday(date)) {
+  const day = convertToPhoneTime(new Date(date));
+  const today = convertToPhoneTime(new Date());
+  const ageDays = differenceInCalendarDays(today, day);
+  if (ageDays === 0) {
     return 'Today';
   }
-  if (isYesterday(date)) {
+  if (ageDays === 1) {
     return 'Yesterday';
   }
-  return format(date, isThisYear(date) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  return format(day, isSameYear(day, today) ? 'EEE d MMM' : 'EEE d MMM yyyy');
 }
 
 export function formatMinutesAndSeconds(durationSeconds: number): string {

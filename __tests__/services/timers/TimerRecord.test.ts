@@ -1,6 +1,6 @@
 import { parseTimer } from '@services/timers/TimerRecord';
 
-import storedRecord from './fixtures/TimerRecordVersion1.json';
+import storedRecord from '../../../test/fixtures/storage-v1/timer.json';
 
 // The fixture never changes: phones hold records like it.
 test('opens a record stored by version 1.0', () => {

@@ -4,6 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import AppText from '@components/AppText';
 import { useMirroredValue } from '@components/hooks/useMirroredValue';
 import ValueSlider from '@components/ValueSlider';
+import { MAX_SLANT_PER_K_LINES } from '@picture/Straighten';
 import { clamp } from '@utils/Numbers';
 import { formatSigned } from '@utils/Text';
 
@@ -13,7 +14,6 @@ import CorrectionCard from './CorrectionCard';
 const SLIDER_RANGE = 20;
 const SLIDER_STEP = 0.1;
 const COARSE_STEPS = [-100, -20, 20, 100];
-const MAX_SLANT = 1000;
 
 interface SlantControlProps {
   slantPerKLines: SharedValue<number>;
@@ -29,7 +29,11 @@ export default function SlantControl({ slantPerKLines }: SlantControlProps) {
       : Math.trunc(slant / SLIDER_RANGE) * SLIDER_RANGE;
 
   function setSlant(value: number) {
-    slantPerKLines.set(Number(clamp(value, -MAX_SLANT, MAX_SLANT).toFixed(1)));
+    slantPerKLines.set(
+      Number(
+        clamp(value, -MAX_SLANT_PER_K_LINES, MAX_SLANT_PER_K_LINES).toFixed(1),
+      ),
+    );
   }
 
   return (

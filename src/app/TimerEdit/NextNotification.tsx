@@ -7,7 +7,7 @@ import { timerFormSchema } from '@services/timers/TimerForm';
 import { formatCountdown, formatFireTime } from '@services/timers/TimerLabels';
 import { SPACING } from '@utils/Theme';
 
-import { useCurrentTime } from '../Timers/useCurrentTime';
+import { useCurrentTime } from '@components/hooks/useCurrentTime';
 import type { TimerFormProps } from './useTimerForm';
 
 /** Says when the timer would fire, or points to an error that may be off screen. */

@@ -14,8 +14,8 @@ import {
   LEAD_MINUTES_RANGE,
 } from '@services/timers/TimerRecord';
 
-import Footer from '../Timers/Footer';
-import { useTimerSaver } from '../Timers/useTimerSaver';
+import Footer from '@components/Footer';
+import { useTimerSaver } from '@components/hooks/useTimerSaver';
 import ActionCard from './ActionCard';
 import DeleteButton from './DeleteButton';
 import DiscardGuard from './DiscardGuard';

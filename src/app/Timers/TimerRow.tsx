@@ -21,7 +21,7 @@ import {
 import { SPACING } from '@utils/Theme';
 
 import { MISSING_PERMISSION_LABELS } from './PermissionLabels';
-import { useTimerSaver } from './useTimerSaver';
+import { useTimerSaver } from '@components/hooks/useTimerSaver';
 
 const ACTION_LABELS = { notify: 'Notify only', notifyAuto: 'Opens in Auto' };
 

@@ -10,19 +10,18 @@ import { layout } from '@components/Layout';
 import Screen from '@components/Screen';
 import ScrollContent from '@components/ScrollContent';
 import { getBroadcastTime } from '@services/timers/Occurrences';
-import { convertToPhoneTime } from '@services/timers/PhoneTimeZone';
 import { formatLocalTime } from '@utils/Dates';
 import { TONES } from '@utils/Theme';
 
-import Footer from './Footer';
+import Footer from '@components/Footer';
 import TimerBanners from './TimerBanners';
 import TimerRow from './TimerRow';
-import { useCurrentTime } from './useCurrentTime';
+import { useCurrentTime } from '@components/hooks/useCurrentTime';
 
 /** Unlike the next fire time, this order does not move a row when it is switched. */
 function sortByLocalTime(timers: Timer[], now: Date): Timer[] {
   function getSortKey(timer: Timer) {
-    return formatLocalTime(convertToPhoneTime(getBroadcastTime(timer, now)));
+    return formatLocalTime(getBroadcastTime(timer, now));
   }
   return [...timers].sort((first, second) =>
     getSortKey(first) + first.id < getSortKey(second) + second.id ? -1 : 1,

@@ -12,7 +12,7 @@ import {
   HISTORY_LINE_COUNT,
   type LineHistory,
 } from './LineHistory';
-import { shiftLine } from './ShiftLine';
+import { shiftLine } from '@picture/ShiftLine';
 import { findTextJump } from './TextJumps';
 import { findCompletedTextRow, type TextRow } from './TextRows';
 

@@ -1,8 +1,8 @@
 import CRC32 from 'crc-32';
-import { format } from 'date-fns';
 import sanitizeFileName from 'sanitize-filename';
 
 import type { FaxImage } from '@appTypes/FaxImage';
+import { formatLocalTime } from '@utils/Dates';
 
 /** A record field that names a file rendered from the raw lines. */
 export type RenditionField = 'thumbUri' | 'pngUri';
@@ -56,7 +56,7 @@ export function getOutdatedRenditions(record: FaxImage): RenditionField[] {
 
 /** Returns the title and reception time as a name that is safe in a file URL. */
 export function getSharedFileName({ title, createdAt }: FaxImage): string {
-  const timestamp = format(createdAt, 'yyyy-MM-dd-HHmm');
+  const timestamp = formatLocalTime(createdAt, 'yyyy-MM-dd-HHmm');
   const safeTitle = Array.from(sanitizeFileName(title))
     .slice(0, MAX_SHARED_TITLE_CHARACTERS)
     .join('');

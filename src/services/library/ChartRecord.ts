@@ -1,8 +1,8 @@
-import { format } from 'date-fns';
 import { z } from 'zod';
 
 import type { FaxImage } from '@appTypes/FaxImage';
 import { DEFAULT_RENDER_OPTIONS } from '@picture/Render';
+import { formatLocalTime } from '@utils/Dates';
 import {
   INDEX_OF_COOPERATION,
   LINE_WIDTH_PIXELS,
@@ -72,7 +72,7 @@ export function createRecord(id: string, createdAt: Date): FaxImage {
     status: 'unsaved',
     createdAt: createdAt.toISOString(),
     finishedAt: null,
-    title: `Fax ${format(createdAt, 'yyyy-MM-dd HH:mm')}`,
+    title: `Fax ${formatLocalTime(createdAt, 'yyyy-MM-dd HH:mm')}`,
     mode: 'auto',
     lpm: LINES_PER_MINUTE,
     ioc: INDEX_OF_COOPERATION,

@@ -10,7 +10,7 @@ import type { Clock, Timer } from '@appTypes/Timer';
 import { wrapUnsigned } from '@utils/Numbers';
 
 import { listOccurrences } from './Occurrences';
-import { convertToPhoneTime } from './PhoneTimeZone';
+import { convertToPhoneTime } from '@utils/PhoneTimeZone';
 import { formatTimeOfDay, getTimerName } from './TimerLabels';
 
 /** How far ahead daylight-saving changes are covered; longer than an ocean passage. */

@@ -9,7 +9,7 @@ import { daysInWeek } from 'date-fns/constants';
 
 import type { TimerSchedule, TimerSettings } from '@appTypes/Timer';
 
-import { convertToInstant } from './PhoneTimeZone';
+import { convertToInstant } from '@utils/PhoneTimeZone';
 
 export interface Occurrence {
   broadcastAt: Date;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Clock, TimerSettings } from '@appTypes/Timer';
 
 import { findNextOccurrence } from './Occurrences';
-import { convertToPhoneTime } from './PhoneTimeZone';
+import { convertToPhoneTime } from '@utils/PhoneTimeZone';
 import { timerSettingsSchema } from './TimerRecord';
 
 /** A number pad has no colon, and its decimal separator depends on the locale. */

@@ -4,8 +4,6 @@ import { daysInWeek, minutesInDay, minutesInHour } from 'date-fns/constants';
 import type { Clock, TimerSchedule, TimerSettings } from '@appTypes/Timer';
 import { formatLocalTime, formatUtcTime } from '@utils/Dates';
 
-import { convertToPhoneTime } from './PhoneTimeZone';
-
 /** In display order; `day` is the value of `Date.getDay`. */
 export const WEEKDAYS = [
   { day: 1, shortName: 'Mon', name: 'Monday' },
@@ -28,13 +26,13 @@ export function formatTimeOfDay({ timeOfDay, clock }: TimerSchedule): string {
 /** Formats `date` on the clock that the timer is not set in. */
 export function formatOtherClockTime(date: Date, clock: Clock): string {
   return clock === 'utc'
-    ? `${formatLocalTime(convertToPhoneTime(date))} local`
+    ? `${formatLocalTime(date)} local`
     : formatUtcTime(date);
 }
 
 /** For example "Fri 07:00 · 12:00 UTC". */
 export function formatFireTime(fireAt: Date): string {
-  return `${format(convertToPhoneTime(fireAt), 'EEE HH:mm')} · ${formatUtcTime(fireAt)}`;
+  return `${formatLocalTime(fireAt, 'EEE HH:mm')} · ${formatUtcTime(fireAt)}`;
 }
 
 export function formatRepeat({ days, onceDate }: TimerSchedule): string {

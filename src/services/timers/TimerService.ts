@@ -15,7 +15,7 @@ import {
   planNotifications,
 } from './NotificationPlan';
 import { findNextOccurrence } from './Occurrences';
-import { refreshTimeZone } from './PhoneTimeZone';
+import { refreshTimeZone } from '@utils/PhoneTimeZone';
 import type { StoredTimers, TimerTable } from './TimerTable';
 
 export interface TimerState extends StoredTimers {

@@ -1,6 +1,6 @@
 import type { Timer } from '@appTypes/Timer';
-import { useServices } from '@components/hooks/useServices';
-import { showToast } from '@components/Toasts';
+import { useServices } from './useServices';
+import { showToast } from '../Toasts';
 import { NotificationLimitError } from '@services/timers/TimerService';
 
 function describeFailure(error: unknown): string {

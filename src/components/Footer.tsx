@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { layout } from '@components/Layout';
-import Row from '@components/Row';
+import { layout } from './Layout';
+import Row from './Row';
 import { SPACING } from '@utils/Theme';
 
 interface FooterProps {
