@@ -146,7 +146,9 @@ export function startAutoMode(environment: ModeEnvironment): ModeController {
   function limitPhasingState(): void {
     const absentSampleCount =
       position - carrier.getLastPositionBefore(position);
-    if (absentSampleCount < LINE_WIDTH_PIXELS && !startTone.isActive()) {
+    const hasStation =
+      trackPhasing !== null || absentSampleCount < LINE_WIDTH_PIXELS;
+    if (hasStation && !startTone.isActive()) {
       phasingSampleCount += BLOCK_SAMPLE_COUNT;
     }
     if (absentSampleCount >= START_TIMEOUT_SAMPLE_COUNT) {

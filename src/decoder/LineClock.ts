@@ -11,7 +11,7 @@ export interface LineClock {
   samplesPerLine: number;
 }
 
-/** Within 0.3 dB up to a third of the pixel rate, at any fractional delay. */
+/** Within 0.5 dB up to a third of the pixel rate, at any fractional delay. */
 const INTERPOLATOR = { cutoff: 0.5, tapCount: 6, beta: 2.5 };
 /** Pixels that share one fractional delay: at 300 ppm it is off by 0.03 at most. */
 const RUN_PIXEL_COUNT = 201;

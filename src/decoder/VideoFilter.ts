@@ -8,9 +8,9 @@ import {
   type SymmetricTaps,
 } from './SymmetricFilter';
 
-/** Keeps half the contrast of a one-pixel line; nothing smooths more. */
+/** The strongest smoothing: a two-pixel line keeps 70% of its contrast. */
 const NOISY = { snrDb: 12, near: 0.27, middle: 0.04, far: -0.02 };
-/** Flat to a quarter of the pixel rate, with a null at half of it. */
+/** 4 dB down at a quarter of the pixel rate, with a null at half of it. */
 const TYPICAL = { snrDb: 25, near: 0.29, middle: -0.03, far: -0.04 };
 /** Restores the detail that the receiver's filter and the channel filter cut. */
 const CLEAN = { snrDb: 34, near: -0.03, middle: -0.05, far: 0 };

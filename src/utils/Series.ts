@@ -12,14 +12,6 @@ export function appendToHistory<Value>(
   }
 }
 
-export function getMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 export function getQuantile(values: number[], fraction: number): number {
   return new Float64Array(values).sort()[Math.floor(fraction * values.length)];
-}
-
-export function getMedian(values: number[]): number {
-  return getQuantile(values, 0.5);
 }

@@ -2,7 +2,7 @@ import type { SignalKind } from '@appTypes/Spectrum';
 import { BLOCK_SAMPLE_COUNT, type BasebandBlock } from '@decoder/Baseband';
 import { createEchoEqualizer } from '@decoder/echo/EchoEqualizer';
 import { createFrontEnd } from '@decoder/FrontEnd';
-import { createDiscriminator } from '@utils/Discriminator';
+import { createDiscriminator } from '@decoder/Discriminator';
 import { LINE_WIDTH_PIXELS, MAX_GRAY_LEVEL } from '@utils/FaxFormat';
 
 import { drawPicture } from './Pictures';

@@ -1,6 +1,7 @@
 'worklet';
 
-import { appendToHistory, getMedian, getQuantile } from '@utils/Series';
+import { appendToHistory, getQuantile } from '@utils/Series';
+import { computeMedian } from '@utils/Statistics';
 
 import {
   BLOCK_SAMPLE_COUNT,
@@ -67,7 +68,7 @@ export function createStaticBlanker(): BasebandStage {
     const referencePower = getQuantile(meanPowers, REFERENCE_QUANTILE);
     // The current floor counts at once, unless a crash fills the window.
     const noiseFloor = Math.max(
-      getMedian(noiseFloors),
+      computeMedian(noiseFloors),
       Math.min(noiseFloors[noiseFloors.length - 1], referencePower / 2),
     );
     const startOutOfBand = START_FLOOR_RATIO * noiseFloor;

@@ -1,6 +1,7 @@
 'worklet';
 
-import { appendToHistory, getMedian } from '@utils/Series';
+import { appendToHistory } from '@utils/Series';
+import { computeMedian } from '@utils/Statistics';
 
 import {
   BLOCK_SAMPLE_COUNT,
@@ -49,12 +50,12 @@ function getStatus({
   if (varianceRatios.length < EVIDENCE_BLOCK_COUNT) {
     return 'candidate';
   }
-  const varianceRatio = getMedian(varianceRatios);
+  const varianceRatio = computeMedian(varianceRatios);
   const isWhistle =
     status === 'confirmed'
       ? varianceRatio < 1
       : varianceRatio < CONFIRM_VARIANCE_RATIO &&
-        getMedian(dispersionRatios) < 1;
+        computeMedian(dispersionRatios) < 1;
   return isWhistle ? 'confirmed' : 'rejected';
 }
 

@@ -17,7 +17,7 @@ function designCompensation(inputRateHz: number, outputRateHz: number) {
 
 /**
  * Lowers the rate by any factor of 2 or more through a cubic B-spline, which
- * keeps aliases in the fax band 43 dB down at an output rate of 11025 Hz.
+ * keeps aliases in the fax band about 40 dB down at an output rate of 11025 Hz.
  *
  * This is the transposed Farrow structure. Within one output interval each
  * spline weight is a cubic in the sample's fractional time t, so it is enough

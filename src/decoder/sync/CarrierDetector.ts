@@ -13,7 +13,7 @@ const SILENCE_POWER = 1e-10;
 const MIN_CONSTANCY = 0.12;
 /** Limits the weight of a block that holds a static crash. */
 const CONSTANCY_FLOOR = -0.2;
-/** Noise accumulates this much evidence less than once a day. */
+/** Two blocks of a strong carrier; noise loses evidence on average. */
 const REQUIRED_EVIDENCE = 1.2;
 /** The spectrum analyzer may report a picture for this long after its end. */
 const ANALYZER_LAG_SAMPLE_COUNT = 4 * PIXEL_RATE_HZ;

@@ -22,7 +22,7 @@ const MAX_CLOCK_ERROR_PPM = 500;
 const MIN_SIGNIFICANCE = 2.5;
 /** Over fewer lines, slow fading cannot be told from a clock error. */
 const MIN_TRUSTED_LINE_COUNT = 20;
-/** The latest lines, on which the echo equalizer has had the longest to adapt. */
+/** Only the latest lines give the edge, so that a rate error moves it little. */
 export const EDGE_LINE_COUNT = 30;
 
 /** The pulse of one phasing line, measured from its brightness. */

@@ -74,7 +74,7 @@ function measureTransition(
 
 /**
  * Times the phasing line that begins near `edgePosition` from the carrier phase,
- * ten times more precisely in noise than its brightness allows. The result is
+ * far more precisely in noise than its brightness allows. The result is
  * ambiguous and includes a constant of the channel, so it only gives the rate.
  */
 export type CoherentTimer = (edgePosition: number) => number;

@@ -1,6 +1,7 @@
 'worklet';
 
-import { appendToHistory, getMedian } from '@utils/Series';
+import { appendToHistory } from '@utils/Series';
+import { computeMedian } from '@utils/Statistics';
 
 import {
   BLOCK_SAMPLE_COUNT,
@@ -74,7 +75,7 @@ export function createWeakSignalDetector(
   ): SignalModel | null {
     const envelope = measureEnvelope(window);
     appendToHistory(dispersions, envelope.dispersion, DISPERSION_BLOCK_COUNT);
-    const dispersion = getMedian(dispersions);
+    const dispersion = computeMedian(dispersions);
     const minDispersion = evidence.isLineChart
       ? RELEASE_DISPERSION
       : ENGAGE_DISPERSION;
@@ -92,8 +93,8 @@ export function createWeakSignalDetector(
     // A fade passes within a block or two, so this block's own envelope counts.
     const signalFraction = computeSignalFraction(envelope.dispersion);
     return {
-      blackHz: getMedian(evidence.recentPeaksHz.black),
-      whiteHz: getMedian(evidence.recentPeaksHz.white),
+      blackHz: computeMedian(evidence.recentPeaksHz.black),
+      whiteHz: computeMedian(evidence.recentPeaksHz.white),
       signalPower: signalFraction * envelope.meanPower,
       noisePower: (1 - signalFraction) * envelope.meanPower,
     };

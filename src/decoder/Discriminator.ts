@@ -1,8 +1,8 @@
 'worklet';
 
-import type { BasebandBlock } from '@decoder/Baseband';
+import { DEVIATION_HZ, PIXEL_RATE_HZ } from '@utils/FaxFormat';
 
-import { DEVIATION_HZ, PIXEL_RATE_HZ } from './FaxFormat';
+import type { BasebandBlock } from './Baseband';
 
 const BRIGHTNESS_PER_RADIAN = PIXEL_RATE_HZ / (4 * Math.PI * DEVIATION_HZ);
 
