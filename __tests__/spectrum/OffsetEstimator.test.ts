@@ -58,21 +58,24 @@ describe.each<[string, Segment]>([
     expect(measureOffsetError(frames, offsetHz)).toBeLessThan(10);
   });
 
-  test('follows a turned dial within a second', () => {
-    const transmitter = createTransmitter([segment], {
-      sampleRateHz,
-      snrDb: 10,
-      offsetHz: 300,
-    });
-    const samples = new Float32Array(5 * sampleRateHz);
-    samples.set(transmitter.readSamples(3 * sampleRateHz));
-    transmitter.updateChannel({ offsetHz: 0 });
-    samples.set(transmitter.readSamples(2 * sampleRateHz), 3 * sampleRateHz);
+  test.each([0, -300])(
+    'follows the dial from 300 to %i Hz within a second',
+    offsetHz => {
+      const transmitter = createTransmitter([segment], {
+        sampleRateHz,
+        snrDb: 10,
+        offsetHz: 300,
+      });
+      const samples = new Float32Array(5 * sampleRateHz);
+      samples.set(transmitter.readSamples(3 * sampleRateHz));
+      transmitter.updateChannel({ offsetHz });
+      samples.set(transmitter.readSamples(2 * sampleRateHz), 3 * sampleRateHz);
 
-    expect(
-      measureOffsetError(analyzeAudio(samples, sampleRateHz), 0, 4),
-    ).toBeLessThan(10);
-  });
+      expect(
+        measureOffsetError(analyzeAudio(samples, sampleRateHz), offsetHz, 4),
+      ).toBeLessThan(10);
+    },
+  );
 });
 
 test('measures the start tone and phasing within 3 Hz at 0 dB SNR', () => {

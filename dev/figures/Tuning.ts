@@ -1,6 +1,7 @@
 /**
  * Prints the spectrum analyzer's worst-case figures on seeded signals. Like the
  * app, it feeds 48 kHz audio to the pipeline at each sample rate setting.
+ * Infinity means that some trial ended without a value.
  */
 import type { SpectrumFrame } from '@appTypes/Spectrum';
 import { SAMPLE_RATES_HZ } from '@services/SettingsService';
@@ -166,7 +167,7 @@ for (const [offsetHz, finalOffsetHz] of [
   [400, -400],
 ]) {
   measureFigure(
-    'Time to follow the dial (s)',
+    `Time to follow a dial turn of ${Math.abs(finalOffsetHz - offsetHz)} Hz (s)`,
     { offsetHz, finalOffsetHz },
     frames => measureLockSeconds(frames, finalOffsetHz) - DIAL_TURN_SECONDS,
   );

@@ -28,8 +28,8 @@ const BASELINE_GAIN = 0.5;
 /** 770 to 3030 Hz: black and white at any reported offset, above engine rumble. */
 const CARRIER_START_BIN = 6;
 const CARRIER_END_BIN = 27;
-/** 1000 Hz: a mean is more sensitive to rumble than a maximum is. */
-const CENTROID_START_BIN = 8;
+/** 880 Hz: a mean is more sensitive to rumble than a maximum is. */
+const CENTROID_START_BIN = 7;
 /** 1220 to 2580 Hz, which a receiver filter that passes a fax also passes. */
 const RESIDUAL_START_BIN = 10;
 const RESIDUAL_END_BIN = 23;

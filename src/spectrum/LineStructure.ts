@@ -122,6 +122,8 @@ export function analyzeLineStructure(
     return { kind, modeColor: 'white', profile };
   }
   // A large turn of the dial breaks the phasing pattern for two lines.
-  const isPhasingLine = previousSignal === 'phasing' && isFreeOfGray(profile);
-  return { kind, modeColor: isPhasingLine ? background : null, profile };
+  if (background && previousSignal === 'phasing' && isFreeOfGray(profile)) {
+    return { kind: null, modeColor: background, profile };
+  }
+  return { kind, modeColor: null, profile };
 }

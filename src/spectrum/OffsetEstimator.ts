@@ -39,8 +39,9 @@ const MIN_EXACT_PAIR_FRACTION = 0.4;
 const MIN_GRAY_DISTANCE_HZ = 20;
 /** Tighter than a level's tolerance, as a single point is enough to match. */
 const POINT_TOLERANCE_HZ = 5;
-/** More than match by chance in a line, and in any line of a gray picture. */
+/** More points than match a level by chance in one line. */
 const MIN_CONFIRMING_POINT_COUNT = 3;
+/** More points than a gray picture has at one level. */
 const MIN_RESUMING_POINT_COUNT = 25;
 
 interface Tuning {
@@ -119,7 +120,7 @@ function isPictureArtifact(
 /** Blank paper or a margin cannot give a center, but shows that it has not moved. */
 function isConfirmed(
   tuning: Tuning,
-  { peaks, comb, track }: SignalEvidence,
+  { peaks, comb, track, lines }: SignalEvidence,
   hasTimedOut: boolean,
 ): boolean {
   if (comb) {
@@ -128,9 +129,13 @@ function isConfirmed(
   if (hasTimedOut) {
     return countPointsAtLevels(track, tuning) >= MIN_RESUMING_POINT_COUNT;
   }
+  const levelsHz = [
+    lines.profile.modeHz,
+    ...peaks.map(peak => peak.frequencyHz),
+  ];
   return (
-    peaks.some(
-      peak => getLevelError(peak.frequencyHz, tuning) <= LEVEL_TOLERANCE_HZ,
+    levelsHz.some(
+      levelHz => getLevelError(levelHz, tuning) <= LEVEL_TOLERANCE_HZ,
     ) || countPointsAtLevels(track, tuning) >= MIN_CONFIRMING_POINT_COUNT
   );
 }
@@ -162,9 +167,16 @@ export function createOffsetEstimator(): (
       shiftHz,
       isPrecise: isFreeOfEchoBias(evidence),
     };
-    return tuning && isPictureArtifact(tuning, measured, evidence)
-      ? null
-      : measured;
+    if (
+      !tuning ||
+      evidence.comb ||
+      !isPictureArtifact(tuning, measured, evidence)
+    ) {
+      return measured;
+    }
+    return Math.abs(centerHz - tuning.centerHz) <= POINT_TOLERANCE_HZ
+      ? tuning
+      : null;
   }
 
   return (evidence, signal) => {
@@ -175,13 +187,13 @@ export function createOffsetEstimator(): (
     }
     const measured = measureTuning(evidence);
     tuning = measured ?? tuning;
-    if (!isFax || !tuning) {
+    if (!tuning) {
       return null;
     }
     framesUntilTimeout =
       measured || isConfirmed(tuning, evidence, framesUntilTimeout === 0)
         ? CONFIRMATION_TIMEOUT_FRAME_COUNT
         : Math.max(0, framesUntilTimeout - 1);
-    return framesUntilTimeout > 0 ? tuning.centerHz - CENTER_HZ : null;
+    return isFax && framesUntilTimeout > 0 ? tuning.centerHz - CENTER_HZ : null;
   };
 }
