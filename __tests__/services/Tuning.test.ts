@@ -19,7 +19,7 @@ describe('advice', () => {
     [-20, 'On frequency'],
     [null, 'Can’t tell the tuning yet'],
   ])('a picture offset by %s Hz gives "%s"', (offsetHz, headline) => {
-    expect(getAdvice('picture', offsetHz).headline).toBe(headline);
+    expect(getAdvice('picture', offsetHz, true).headline).toBe(headline);
   });
 
   test('an offset near a rounding boundary does not flicker', () => {

@@ -14,6 +14,7 @@ export function useAdvice(): Advice {
   const { tuning, microphone } = useServices();
   const signal = useStoreValue(tuning, state => state.signal);
   const offsetHz = useStoreValue(tuning, state => state.offsetHz);
+  const hasPeak = useStoreValue(tuning, state => state.peakHz !== null);
   const fault = useStoreValue(microphone, state => state.fault);
-  return fault ? MICROPHONE_FAULT : getAdvice(signal, offsetHz);
+  return fault ? MICROPHONE_FAULT : getAdvice(signal, offsetHz, hasPeak);
 }

@@ -40,7 +40,15 @@ const WITHOUT_OFFSET: Record<SignalKind, typeof UNKNOWN_OFFSET> = {
   stopTone: UNKNOWN_OFFSET,
 };
 
-export function getAdvice(signal: SignalKind, offsetHz: number | null): Advice {
+export function getAdvice(
+  signal: SignalKind,
+  offsetHz: number | null,
+  hasPeak: boolean,
+): Advice {
+  // A new signal shows its peak a second or two before it is classified.
+  if (signal === 'noise' && hasPeak) {
+    return { tone: 'quiet', description: 'A signal', ...UNKNOWN_OFFSET };
+  }
   const description = SIGNAL_NAMES[signal];
   if (offsetHz === null) {
     return { tone: 'quiet', description, ...WITHOUT_OFFSET[signal] };

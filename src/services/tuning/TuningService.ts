@@ -8,8 +8,8 @@ import { clamp } from '@utils/Numbers';
 import { Store } from '../Store';
 import { TraceScale, type ScaledTrace } from './TraceScale';
 
-/** An offset this small shifts gray levels by 3%, and the decoder removes it. */
-export const ON_FREQUENCY_HZ = 20;
+/** An offset this small shifts gray levels by 4%, and the decoder removes it. */
+export const ON_FREQUENCY_HZ = 30;
 
 export const WATERFALL_SECONDS = 20;
 
