@@ -9,6 +9,7 @@ import { copyBlock, getBlockView } from '../SlidingWindow';
 import { createBinTable, FRAME_SAMPLE_COUNT, type Spectrum } from './Frame';
 import { getPassbandGain } from './InverseFilter';
 import { limitAmplitude } from './Limiter';
+import { denoiseSteadyTone } from './SteadyTone';
 
 /** The response is held at unit gain within this distance of the center. */
 const UNIT_GAIN_HALF_BANDWIDTH_HZ = 500;
@@ -93,6 +94,7 @@ export function createResidualMeter(fft: Fft): ResidualMeter {
   return (input, response, equalized) => {
     copyBlock(equalized, reference);
     const amplitude = limitAmplitude(reference, windowWeights);
+    denoiseSteadyTone(reference, input, amplitude.relativeVariance);
     fft(reference.real, reference.imaginary);
     // The square root steers the response halfway to unit gain. Rescaling it
     // directly would let the bins without signal grow without bound.

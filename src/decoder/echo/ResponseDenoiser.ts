@@ -10,7 +10,7 @@ import type { Spectrum } from './Frame';
 const ECHO_TAP_COUNT = 600;
 /**
  * Band limiting spreads the direct path over earlier taps. Allowing only a few
- * pins the direct path to tap 0, so that the picture cannot drift sideways.
+ * holds it near tap 0, which bounds the sideways drift of the picture.
  */
 const PRECURSOR_TAP_COUNT = 2;
 /** Each tap's power is averaged with this many neighbors on either side. */
