@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32';
-import { Deflate, Z_HUFFMAN_ONLY } from 'pako';
+import { Deflate, Z_RLE } from 'pako';
 
 import type { SlicedTask } from '@utils/TimeSlicing';
 
@@ -35,8 +35,8 @@ function createHeaderChunk({ width, height }: GrayImage): Uint8Array {
 /** Returns the PNG file as consecutive parts of at most 64 kB of data each. */
 export function* encodePng(image: GrayImage): SlicedTask<Uint8Array[]> {
   const parts = [SIGNATURE, createHeaderChunk(image)];
-  // Received noise has no repeats to match: Huffman-only is faster and smaller.
-  const deflater = new Deflate({ strategy: Z_HUFFMAN_ONLY, chunkSize: 65536 });
+  // Charts repeat only in runs of one level; a full match search is slower.
+  const deflater = new Deflate({ strategy: Z_RLE, chunkSize: 65536 });
   deflater.onData = data => parts.push(createChunk('IDAT', data));
 
   // The first byte of a scanline is its filter type; 0 is no filter.

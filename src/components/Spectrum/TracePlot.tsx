@@ -27,8 +27,8 @@ import { useSpectrumFrames } from './useSpectrumFrames';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** A held peak falls the height of the plot in about ten seconds. */
-const PEAK_DECAY_PER_FRAME = 0.01;
+/** A share of the plot's height: about 1 dB a second. */
+const PEAK_DECAY_PER_FRAME = 0.002;
 
 function PeakHoldPath({ size }: { size: Size }) {
   const heldHeights = useRef(SILENT_FRAME.trace.heights);
