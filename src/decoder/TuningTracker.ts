@@ -2,8 +2,7 @@
 
 import type { SignalKind } from '@appTypes/Spectrum';
 import { clamp } from '@utils/Numbers';
-import { appendToHistory } from '@utils/Series';
-import { computeMedian } from '@utils/Statistics';
+import { appendToHistory, computeMedian } from '@utils/Statistics';
 
 /** Beyond this, the receiver's own filter cuts off the white tone. */
 const MAX_OFFSET_HZ = 500;

@@ -1,5 +1,5 @@
 import { LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
-import { getQuantile } from '@utils/Series';
+import { computeQuantile } from '@utils/Statistics';
 import type { SlicedTask } from '@utils/TimeSlicing';
 
 /** Pixels are averaged in square cells to reduce noise; 3 divides 1809. */
@@ -76,9 +76,10 @@ export function* findMarginCenter(
   const columns = yield* measureColumns(lineCount, getLine);
   const variances = columns.map(column => column.variance);
   // Noise and full-width rules add the same variance to every column.
-  const floor = getQuantile(variances, MIN_MARGIN_CELL_COUNT / CELL_COUNT);
+  const floor = computeQuantile(variances, MIN_MARGIN_CELL_COUNT / CELL_COUNT);
   const maxVariance =
-    floor + UNIFORM_VARIANCE_FRACTION * (getQuantile(variances, 0.75) - floor);
+    floor +
+    UNIFORM_VARIANCE_FRACTION * (computeQuantile(variances, 0.75) - floor);
   const isUniform = variances.map(variance => variance <= maxVariance);
   const isBlack = columns.map(({ mean }) => mean <= MAX_BLACK_GRAY_LEVEL);
   return findRunCenter(isBlack) ?? findRunCenter(isUniform);

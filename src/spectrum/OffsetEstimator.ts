@@ -2,7 +2,7 @@
 
 import type { SignalKind } from '@appTypes/Spectrum';
 import { CENTER_HZ } from '@utils/FaxFormat';
-import { appendToHistory } from '@utils/Series';
+import { appendToHistory } from '@utils/Statistics';
 
 import {
   type FrequencyReference,

@@ -1,8 +1,11 @@
 'worklet';
 
 import { clamp } from '@utils/Numbers';
-import { appendToHistory, getQuantile } from '@utils/Series';
-import { computeRobustSigma } from '@utils/Statistics';
+import {
+  appendToHistory,
+  computeQuantile,
+  computeRobustSigma,
+} from '@utils/Statistics';
 
 import type { LineStructure } from './LineStructure';
 import type { SignalEvidence } from './SignalEvidence';
@@ -54,7 +57,7 @@ function applyDeadband(
   readoutHz: number | null,
 ): number {
   // Unlike computeMedian, this never averages two distinct peaks.
-  const medianHz = getQuantile(frequenciesHz, 0.5);
+  const medianHz = computeQuantile(frequenciesHz, 0.5);
   const sigmaHz = computeRobustSigma(
     frequenciesHz.map(frequencyHz => frequencyHz - medianHz),
   );

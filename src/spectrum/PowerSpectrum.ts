@@ -1,7 +1,7 @@
 'worklet';
 
 import { LINE_SECONDS, PIXEL_RATE_HZ } from '@utils/FaxFormat';
-import { appendToHistory } from '@utils/Series';
+import { appendToHistory } from '@utils/Statistics';
 
 import { MIN_POWER } from './Decibels';
 import { FIRST_BIN_HZ } from './ShortTimeFourier';

@@ -1,7 +1,7 @@
 'worklet';
 
 import type { SignalKind } from '@appTypes/Spectrum';
-import { appendToHistory } from '@utils/Series';
+import { appendToHistory } from '@utils/Statistics';
 
 /** A kind ends after 2.5 s unobserved, by when a following picture is recognized. */
 const HISTORY_FRAME_COUNT = 25;

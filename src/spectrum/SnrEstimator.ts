@@ -1,8 +1,11 @@
 'worklet';
 
 import { clamp } from '@utils/Numbers';
-import { appendToHistory, getQuantile } from '@utils/Series';
-import { computeMedian } from '@utils/Statistics';
+import {
+  appendToHistory,
+  computeMedian,
+  computeQuantile,
+} from '@utils/Statistics';
 
 import { convertPowerToDb } from './Decibels';
 import { getLastLines, type TrackPoint } from './FrequencyTrack';
@@ -65,7 +68,7 @@ function measureSpectralFloor(powers: Float32Array): number {
     FLOOR_BAND_BIN_COUNT,
   );
   return (
-    getQuantile(bandPowers, FLOOR_QUANTILE) /
+    computeQuantile(bandPowers, FLOOR_QUANTILE) /
     FLOOR_QUANTILE_BIAS /
     (FLOOR_BAND_BIN_COUNT * BIN_HZ)
   );

@@ -1,7 +1,6 @@
 'worklet';
 
-import { appendToHistory } from '@utils/Series';
-import { computeMean } from '@utils/Statistics';
+import { appendToHistory, computeMean } from '@utils/Statistics';
 
 import { convertPowerToDb } from './Decibels';
 import { getTonePower } from './PowerSpectrum';

@@ -2,7 +2,7 @@
 
 import type { AlignmentSegment } from '@appTypes/FaxImage';
 import { getAlignmentShift } from '@picture/LineShift';
-import { appendToHistory } from '@utils/Series';
+import { appendToHistory } from '@utils/Statistics';
 
 import { findProfileChange, isDiscontinuity } from './JumpCandidates';
 import { verifyJump, type Jump } from './JumpVerification';

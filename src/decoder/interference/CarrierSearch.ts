@@ -2,7 +2,7 @@
 
 import { WINDOW_BANDWIDTH_BINS } from '@spectrum/ShortTimeFourier';
 import { DEVIATION_HZ } from '@utils/FaxFormat';
-import { appendToHistory } from '@utils/Series';
+import { appendToHistory } from '@utils/Statistics';
 
 import { BLOCK_SAMPLE_COUNT, type BasebandBlock } from '../Baseband';
 import { createPeriodogram, findPeakHz, getBinHz } from '../Periodogram';

@@ -1,7 +1,10 @@
 'worklet';
 
-import { appendToHistory, getQuantile } from '@utils/Series';
-import { computeMedian } from '@utils/Statistics';
+import {
+  appendToHistory,
+  computeMedian,
+  computeQuantile,
+} from '@utils/Statistics';
 
 import {
   BLOCK_SAMPLE_COUNT,
@@ -48,7 +51,7 @@ function measureNoiseFloor({ outOfBand }: PowerProfile): number {
   ) {
     powers.push(outOfBand[index]);
   }
-  return getQuantile(powers, REFERENCE_QUANTILE);
+  return computeQuantile(powers, REFERENCE_QUANTILE);
 }
 
 /** Replaces static crashes, short bursts of wideband noise, with zeros. */
@@ -65,7 +68,7 @@ export function createStaticBlanker(): BasebandStage {
   let blocksSinceCrash = Infinity;
 
   function blankCrashes(real: Float32Array, imaginary: Float32Array): void {
-    const referencePower = getQuantile(meanPowers, REFERENCE_QUANTILE);
+    const referencePower = computeQuantile(meanPowers, REFERENCE_QUANTILE);
     // The current floor counts at once, unless a crash fills the window.
     const noiseFloor = Math.max(
       computeMedian(noiseFloors),

@@ -1,7 +1,10 @@
 'worklet';
 
-import { appendToHistory, getQuantile } from '@utils/Series';
-import { computeMedian } from '@utils/Statistics';
+import {
+  appendToHistory,
+  computeMedian,
+  computeQuantile,
+} from '@utils/Statistics';
 
 import { type LineProfile, measureRoughness } from './LineProfile';
 import {
@@ -49,7 +52,10 @@ function summarizePulses(pulses: PhasingPulse[]) {
     edgeColumn: 0,
     widthPixels: computeMedian(pulses.map(pulse => pulse.widthPixels)),
     backgroundLevel: computeMedian(pulses.map(pulse => pulse.backgroundLevel)),
-    widthError: getQuantile(pulses.map(getWidthError), WIDTH_ERROR_QUANTILE),
+    widthError: computeQuantile(
+      pulses.map(getWidthError),
+      WIDTH_ERROR_QUANTILE,
+    ),
     meanLevel: computeMedian(pulses.map(pulse => pulse.line.meanLevel)),
   };
 }

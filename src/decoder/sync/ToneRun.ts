@@ -2,7 +2,7 @@
 
 import { LINE_WIDTH_PIXELS, PIXEL_RATE_HZ } from '@utils/FaxFormat';
 import { wrapSigned } from '@utils/Numbers';
-import { appendToHistory } from '@utils/Series';
+import { appendToHistory } from '@utils/Statistics';
 
 import { BLOCK_SAMPLE_COUNT } from '../Baseband';
 import { TONE_CELL_SAMPLE_COUNT, type ToneReading } from './ToneMeter';

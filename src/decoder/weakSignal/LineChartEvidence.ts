@@ -1,7 +1,7 @@
 'worklet';
 
 import { DEVIATION_HZ, LINE_WIDTH_PIXELS } from '@utils/FaxFormat';
-import { appendToHistory } from '@utils/Series';
+import { appendToHistory } from '@utils/Statistics';
 
 import { SEGMENT_SAMPLE_COUNT, type Segment } from './SegmentClassifier';
 

@@ -1,7 +1,6 @@
 'worklet';
 
-import { appendToHistory } from '@utils/Series';
-import { computeMedian } from '@utils/Statistics';
+import { appendToHistory, computeMedian } from '@utils/Statistics';
 
 import {
   BLOCK_SAMPLE_COUNT,
