@@ -99,7 +99,7 @@ function drawIsobars(context: Context) {
         drawLabel(
           context,
           String(levelHpa),
-          points[Math.floor(points.length * 0.88)],
+          points[Math.floor(points.length * 0.45)],
         );
       }
     }
