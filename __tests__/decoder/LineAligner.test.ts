@@ -5,6 +5,7 @@ import { createLineAligner } from '@decoder/alignment/LineAligner';
 import { getAlignmentShift } from '@picture/LineShift';
 import { LINE_WIDTH_PIXELS, PIXEL_RATE_HZ } from '@utils/FaxFormat';
 
+import { blurPicture } from '../../test/signal/Legibility';
 import {
   addPixelNoise,
   displacePicture,
@@ -188,6 +189,17 @@ describe('a jump', () => {
       getResidualPixels(
         setMargin(blankPage, 0),
         createJump(100, BUFFER_PIXELS),
+      ),
+    ).toBeLessThan(1);
+  });
+
+  test('is found from the black margin alone within 36 lines', () => {
+    const picture = blurPicture(setMargin(blankPage, 0));
+
+    expect(
+      getResidualPixels(
+        picture,
+        createJump(picture.length - 36, BUFFER_PIXELS),
       ),
     ).toBeLessThan(1);
   });

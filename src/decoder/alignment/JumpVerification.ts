@@ -39,8 +39,8 @@ const ACCEPTANCE_THRESHOLDS = [
   { gain: 0.45, prominence: 0.2, spread: 0.25 },
   { gain: 0.8, prominence: 0.12, spread: 0.15 },
 ];
-/** The gain at which the lines alone confirm a shift. */
-const MIN_CONFIRMING_GAIN = 0.2;
+/** The gain at which the lines alone confirm a shift; a bare margin bar gives 0.19. */
+const MIN_CONFIRMING_GAIN = 0.17;
 
 /** Slant and fading move a profile by less than this. */
 export const MAX_DRIFT_PIXELS = 12;
