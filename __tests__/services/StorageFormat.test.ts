@@ -9,16 +9,25 @@ import storedSettings from '../../test/fixtures/storage-v1/settings.json';
 import { relaunchServices } from '../../test/Launch';
 
 // Written by version 1.0.0. It must never be regenerated: add a new one instead.
-const FIXTURE_DIRECTORY = path.join(__dirname, '../../test/fixtures/storage-v1');
+const FIXTURE_DIRECTORY = path.join(
+  __dirname,
+  '../../test/fixtures/storage-v1',
+);
 
 let app;
 
 beforeEach(async () => {
   const { Database } = await initSqlJs();
-  const device = createFakeDevice(new Database(readFileSync(path.join(FIXTURE_DIRECTORY, 'offing.sqlite'))));
+  const device = createFakeDevice(
+    new Database(readFileSync(path.join(FIXTURE_DIRECTORY, 'offing.sqlite'))),
+  );
   const chartDirectory = path.join(FIXTURE_DIRECTORY, 'charts');
   for (const name of readdirSync(chartDirectory)) {
-    await device.fileStore.writeBytes(name, readFileSync(path.join(chartDirectory, name)), 0);
+    await device.fileStore.writeBytes(
+      name,
+      readFileSync(path.join(chartDirectory, name)),
+      0,
+    );
   }
   for (const [key, value] of Object.entries(storedSettings)) {
     await device.keyValueStore.setItem(key, value);
@@ -45,11 +54,16 @@ test('a format 1 record keeps every field', async () => {
   });
 });
 
-test.each(['saved', 'arriving'])('the format 1 chart "%s" keeps every pixel', async id => {
-  const chart = await app.library.openChart(id);
+test.each(['saved', 'arriving'])(
+  'the format 1 chart "%s" keeps every pixel',
+  async id => {
+    const chart = await app.library.openChart(id);
 
-  expect(serializePixels(getRawLines(chart))).toBe(serializePixels(drawPattern(20)));
-});
+    expect(serializePixels(getRawLines(chart))).toBe(
+      serializePixels(drawPattern(20)),
+    );
+  },
+);
 
 test('format 1 settings keep their values', () => {
   expect(app.settings.state).toMatchObject({

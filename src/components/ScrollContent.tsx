@@ -10,11 +10,11 @@ interface ScrollContentProps {
 /** A scrolling column of cards. */
 export default function ScrollContent({ children }: ScrollContentProps) {
   return (
-      <ScrollView
-        contentContainerStyle={layout.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        {children}
-      </ScrollView>
+    <ScrollView
+      contentContainerStyle={layout.content}
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
+    </ScrollView>
   );
 }

@@ -10,6 +10,7 @@ import type { WorkerRunner } from './WorkerRunner';
 
 const BUFFER_MS = 100;
 const TICK_MS = 25;
+const CABIN_SEED = 2;
 /** Playback slows down rather than queue more than this for the pipeline. */
 const MAX_PENDING_BUFFER_COUNT = 100;
 
@@ -78,7 +79,7 @@ export class Radio extends FakeAudioSource {
     const { snrDb, offsetHz, echoPercent } = this.settings;
     const echoes =
       echoPercent > 0
-        ? createCabinEchoes(-20 * Math.log10(echoPercent / 100))
+        ? createCabinEchoes(-20 * Math.log10(echoPercent / 100), CABIN_SEED)
         : [];
     this.playback?.updateChannel({ snrDb, offsetHz, echoes });
   }

@@ -9,7 +9,9 @@ import { createSlantEstimator } from './SlantEstimator';
 import { createSlantTracker } from './SlantTracker';
 
 /** The ±300 ppm of the clocks, plus a margin for a stale stored rate. */
-const MAX_UNTRUSTED_ERROR_PPM = 400;
+const MAX_UNPHASED_ERROR_PPM = 400;
+/** Phasing in fading is off by tens of ppm; a wider search would find fronts. */
+const MAX_UNTRUSTED_ERROR_PPM = 150;
 /** Beyond this, parallel lines slope by design. */
 const MAX_TRUSTED_ERROR_PPM = 40;
 const BAND_SPACING_LINES = 8;
@@ -54,9 +56,10 @@ export function createLineAligner(
   isPhased: boolean,
   isRateTrusted = isPhased,
 ): LineAligner {
-  const maxErrorPpm = isRateTrusted
+  const maxPhasedErrorPpm = isRateTrusted
     ? MAX_TRUSTED_ERROR_PPM
     : MAX_UNTRUSTED_ERROR_PPM;
+  const maxErrorPpm = isPhased ? maxPhasedErrorPpm : MAX_UNPHASED_ERROR_PPM;
   const slantEstimator = createSlantEstimator(
     (maxErrorPpm * LINE_WIDTH_PIXELS) / 1e6,
     BAND_SPACING_LINES,
