@@ -16,7 +16,7 @@ const CONSTANCY_FLOOR = -0.2;
 /** Two blocks of a strong carrier; noise loses evidence on average. */
 const REQUIRED_EVIDENCE = 1.2;
 /** The spectrum analyzer may report a picture for this long after its end. */
-const ANALYZER_LAG_SAMPLE_COUNT = 4 * PIXEL_RATE_HZ;
+const ANALYZER_LAG_SAMPLE_COUNT = 5 * PIXEL_RATE_HZ;
 
 /** Nine seconds of blocks, which reaches back beyond the onset of a tone. */
 const MAX_POSITION_COUNT = 128;
