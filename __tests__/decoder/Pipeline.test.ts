@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createPipeline } from '@decoder/Pipeline';
+import { LINE_SECONDS } from '@utils/FaxFormat';
 
 import {
   decodeAudio,
@@ -144,4 +145,26 @@ test('can be opened again after a reception', () => {
   expect(summarizeCharts(result)).toEqual([
     { endReason: 'stopTone', lineCount: 20 },
   ]);
+});
+
+test('emits each line within 1.5 s of its first sample', () => {
+  const { events } = decodeAudio(
+    synthesizeAudio([createPictureSegment(picture)], {
+      sampleRateHz: 48000,
+      snrDb: 8,
+    }),
+    { inputRateHz: 48000, mode: 'manual' },
+  );
+
+  let seconds = 0;
+  const latenciesSeconds: number[] = [];
+  for (const event of events) {
+    if (event.type === 'spectrum') {
+      seconds = event.frame.seconds;
+    } else if (event.type === 'line') {
+      latenciesSeconds.push(seconds - latenciesSeconds.length * LINE_SECONDS);
+    }
+  }
+  expect(latenciesSeconds).toHaveLength(picture.length);
+  expect(Math.max(...latenciesSeconds)).toBeLessThan(1.5);
 });

@@ -13,7 +13,7 @@ export const BIN_HZ = PIXEL_RATE_HZ / SPECTRUM_SIZE;
 /** Averaging over exactly one fax line keeps a chart's spectrum from pulsing. */
 export const FRAMES_PER_LINE = FRAME_RATE_HZ * LINE_SECONDS;
 
-export function getNearestBin(frequencyHz: number): number {
+function getNearestBin(frequencyHz: number): number {
   return Math.round((frequencyHz - FIRST_BIN_HZ) / BIN_HZ);
 }
 

@@ -68,12 +68,7 @@ export function createFadingEqualizer(
       appendBlock(samples, block);
       const channel = findChannel(context);
       if (channel !== null) {
-        equalizeFrame(
-          frame,
-          channel,
-
-          equalized,
-        );
+        equalizeFrame(frame, channel, equalized);
       }
       const wasEngaged = isEngaged;
       isEngaged = channel !== null;
