@@ -10,6 +10,7 @@ import {
 import {
   createBroadcast,
   createPhasing,
+  createStartTone,
   type PhasingKind,
   type Picture,
 } from '../../test/signal/Segments';
@@ -75,3 +76,19 @@ describe.each<PhasingKind>(['whitePulse', 'blackPulse'])(
     });
   },
 );
+
+test('a start tone with phase flutter starts a chart once phasing follows', () => {
+  const startTone = createStartTone();
+  const flutteringTone = {
+    ...startTone,
+    getBrightness: (seconds: number) =>
+      startTone.getBrightness(1 + seconds + 0.0003 * Math.sin(30 * seconds)),
+  };
+  const [deadAir, , ...rest] = createBroadcast(picture, createPhasing(16));
+
+  const { charts } = receiveSegments([deadAir, flutteringTone, ...rest], {
+    snrDb: 25,
+  });
+
+  expect(charts).toMatchObject([{ needsAlignment: false }]);
+});

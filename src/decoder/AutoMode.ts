@@ -27,6 +27,7 @@ import {
   createPhasingTracker,
   type PhasingTracker,
 } from './sync/PhasingTracker';
+import { createPreambleDetector } from './sync/PreambleDetector';
 import { createToneDetector } from './sync/ToneDetector';
 import { prepareToneInput } from './sync/ToneMeter';
 
@@ -49,6 +50,7 @@ export function startAutoMode(environment: ModeEnvironment): ModeController {
   const { plainBrightness, pictureBrightness } = histories;
   const startTone = createToneDetector(START_TONE_HZ);
   const stopTone = createToneDetector(STOP_TONE_HZ);
+  const detectPreamble = createPreambleDetector();
   const carrier = createCarrierDetector();
   let { samplesPerLine } = environment;
   let position = 0;
@@ -110,12 +112,15 @@ export function startAutoMode(environment: ModeEnvironment): ModeController {
     const startSeconds = START_TONE_SECONDS[environment.getToneSensitivity()];
     const startOnset = startTone.processBlock(input, startSeconds);
     const stopOnset = stopTone.processBlock(input, STOP_TONE_SECONDS);
+    const hasPreamble = detectPreamble(context.signal, startSeconds);
     if (startOnset !== null) {
       endChart('nextChart', carrier.getLastPositionBefore(startOnset));
       startSearch('phasing');
     } else if (stopOnset !== null && context.state !== 'listening') {
       endChart('stopTone', stopOnset);
       startSearch('listening');
+    } else if (hasPreamble && context.state === 'listening') {
+      startSearch('phasing');
     }
   }
 

@@ -16,7 +16,7 @@ import {
 } from './ToneRun';
 
 /** Allows for the blocks at both ends of a tone, which hold only part of it. */
-const DURATION_ALLOWANCE = 0.92;
+export const DURATION_ALLOWANCE = 0.92;
 /** Relative to the mean strength. Hatching reads near 0 in a picture's margin. */
 const MIN_COLUMN_STRENGTH = 0.4;
 /** Between blocks: 0.5 Hz for a tone at 0 dB SNR, 5 Hz for picture detail. */
