@@ -1,6 +1,5 @@
 'worklet';
 
-import { createBasebandBlock } from '../Baseband';
 import { FRAME_SAMPLE_COUNT, type Spectrum } from './Frame';
 import { type Residual, WINDOW_ENERGY } from './Residual';
 
@@ -22,10 +21,7 @@ export interface ChannelEstimate {
   updateCount: number;
 }
 
-/** Starts from a flat response. */
-export function createChannelEstimate(): ChannelEstimate {
-  const response = createBasebandBlock(FRAME_SAMPLE_COUNT);
-  response.real.fill(1);
+export function createChannelEstimate(response: Spectrum): ChannelEstimate {
   return {
     response,
     excitations: new Float32Array(FRAME_SAMPLE_COUNT),

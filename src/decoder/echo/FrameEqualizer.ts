@@ -21,6 +21,7 @@ import {
   FRAME_SAMPLE_COUNT,
   HOP_SAMPLE_COUNT,
 } from './Frame';
+import { createInitialResponse } from './InitialResponse';
 import { createInverseFilter } from './InverseFilter';
 import { createResidualMeter } from './Residual';
 import { createResponseDenoiser } from './ResponseDenoiser';
@@ -46,13 +47,14 @@ export function createFrameEqualizer(): FrameEqualizer {
   const measureResidual = createResidualMeter(fft);
   const denoiseResponse = createResponseDenoiser(fft);
   const equalized = createFrame();
-  let estimate = createChannelEstimate();
+  let failureCount = 0;
+  let estimate = createChannelEstimate(createInitialResponse(failureCount, 0));
   let evidence = createEvidence(0);
   let hopsUntilUpdate = FRAME_SAMPLE_COUNT / HOP_SAMPLE_COUNT;
 
   function equalizeAndUpdate(
     input: Frame,
-    { state, signal }: SignalContext,
+    { state, signal, offsetHz }: SignalContext,
   ): void {
     const { response, updateCount } = estimate;
     const canTrain =
@@ -78,7 +80,10 @@ export function createFrameEqualizer(): FrameEqualizer {
     }
     addComparison(evidence, benefit);
     if (shouldRestart(evidence, updateCount)) {
-      estimate = createChannelEstimate();
+      failureCount = evidence.isEngaged ? 0 : failureCount + 1;
+      estimate = createChannelEstimate(
+        createInitialResponse(failureCount, offsetHz),
+      );
       evidence = createEvidence(evidence.confidence);
     } else if (canTrain) {
       const residual = measureResidual(spectrum, response, equalized.samples);
