@@ -1,4 +1,5 @@
 import {
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -120,9 +121,9 @@ export function useViewportGestures(
   viewport: Viewport,
   options: GestureOptions,
 ) {
-  return useSimultaneousGestures(
-    usePinch(viewport),
-    usePan(viewport, options),
+  // Competing, as two quick pinches would otherwise count as a double tap.
+  return useCompetingGestures(
+    useSimultaneousGestures(usePinch(viewport), usePan(viewport, options)),
     useDoubleTap(viewport),
   );
 }
