@@ -196,3 +196,23 @@ test('acceptance 11: deleting one of three charts removes its row and files', as
   await expect.poll(() => phone.getFileNames()).toHaveLength(6);
   expect((await phone.getFileNames()).join()).not.toContain(deletedRecord.id);
 });
+
+test('a swipe on a History row does not also open the chart', async ({
+  phone,
+  page,
+}) => {
+  await storeChart(phone, { lineCount: 100 });
+  await phone.tapButton('History');
+  const row = page.getByRole('button', { name: /^Stripe/ });
+  const { x, y } = (await row.boundingBox())!;
+
+  await page.mouse.move(x + 300, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + 30, { steps: 10 });
+  await page.mouse.up();
+  await phone.tapButton('Cancel');
+
+  await expect(phone.getHeading('History')).toBeVisible();
+  await row.click();
+  await expect(phone.chart).toBeVisible();
+});

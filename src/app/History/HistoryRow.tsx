@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useRef } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -15,6 +20,8 @@ import Touchable from '@components/Touchable';
 import { formatLocalAndUtcTime } from '@utils/Dates';
 import { COLORS, RADIUS, SPACING, TONES } from '@utils/Theme';
 
+/** The row moves with the finger, so a swipe never leaves its press area. */
+const MAX_PRESS_DISTANCE = 16;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 function renderDeleteHint() {
@@ -34,6 +41,15 @@ function HistoryRow({ record, onDelete }: HistoryRowProps) {
   const navigation = useNavigation();
   const { library } = useServices();
   const swipeable = useRef<SwipeableMethods>(null);
+  const pressStartX = useRef(0);
+
+  function openViewer({ nativeEvent }: GestureResponderEvent) {
+    const isSwipe =
+      pressStartX.current - nativeEvent.pageX > MAX_PRESS_DISTANCE;
+    if (!isSwipe) {
+      navigation.navigate('Viewer', { chartId: record.id });
+    }
+  }
 
   function handleSwipe() {
     swipeable.current?.close();
@@ -51,7 +67,10 @@ function HistoryRow({ record, onDelete }: HistoryRowProps) {
       <Touchable
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={() => onDelete(record)}
-        onPress={() => navigation.navigate('Viewer', { chartId: record.id })}
+        onPressIn={({ nativeEvent }) =>
+          (pressStartX.current = nativeEvent.pageX)
+        }
+        onPress={openViewer}
         style={styles.row}
       >
         <View style={styles.thumbnail}>
