@@ -174,6 +174,21 @@ describe('deleting', () => {
     expect(app.device.fileStore.files.size).toBe(0);
   });
 
+  test('a chart deleted while it is finishing is not reported as saved', async () => {
+    const chart = beginChart(app, drawPattern(24));
+
+    const [isSaved] = await Promise.all([
+      app.library.finishChart(
+        chart,
+        { endReason: 'user', lineCount: 24 },
+        true,
+      ),
+      app.library.deleteChart(chart.state.id),
+    ]);
+
+    expect(isSaved).toBe(false);
+  });
+
   test('deleting all history spares a chart that is arriving', async () => {
     await receiveChart(app);
     const arrivingChart = beginChart(app, drawPattern(24));

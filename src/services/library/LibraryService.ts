@@ -66,7 +66,10 @@ export class LibraryService extends Store<LibraryState> {
       chart.state.status === 'saved' || (shouldSave && !this.state.isSpaceLow);
     const isSaved =
       needsSave && (await this.attemptWrite(this.saveChart(chart)));
-    if (!isSaved && chart.state.status !== 'deleted') {
+    if (chart.state.status === 'deleted') {
+      return false;
+    }
+    if (!isSaved) {
       this.setState({ unsavedCharts: [...this.state.unsavedCharts, chart] });
     }
     return isSaved;
