@@ -110,6 +110,9 @@ async function main(): Promise<void> {
   }
 }
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', () => process.exit());
+
 main().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;

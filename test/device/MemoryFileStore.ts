@@ -35,7 +35,11 @@ export class MemoryFileStore implements FileStore {
     this.files.set(name, { bytes: resized, modifiedAt: new Date() });
   }
 
-  async readBytes(name: string, offset: number, length: number) {
+  async readBytes(
+    name: string,
+    offset: number,
+    length: number,
+  ): Promise<Uint8Array> {
     const bytes = this.getBytes(name);
     if (offset + length > bytes.length) {
       throw new Error(`Range ${offset}+${length} is beyond the end of ${name}`);
