@@ -5,6 +5,7 @@ import {
   type BasebandBlock,
   createBasebandBlock,
 } from '@decoder/Baseband';
+import { appendBlock } from '@decoder/SlidingWindow';
 import { CENTER_HZ, PIXEL_RATE_HZ } from '@utils/FaxFormat';
 import { createFft } from '@utils/Fft';
 
@@ -74,10 +75,7 @@ export function createShortTimeFourier(
   let position = hopSampleCount;
 
   return block => {
-    history.real.copyWithin(0, BLOCK_SAMPLE_COUNT).set(block.real, size);
-    history.imaginary
-      .copyWithin(0, BLOCK_SAMPLE_COUNT)
-      .set(block.imaginary, size);
+    appendBlock(history, block);
     for (; position <= BLOCK_SAMPLE_COUNT; position += hopSampleCount) {
       applyWindow(history, Math.round(position), weights, spectrum);
       fft(spectrum.real, spectrum.imaginary);
